@@ -1,0 +1,50 @@
+import { DAY_MS, HOUR_MS, type Instant } from '../common';
+import { DomainError } from '../errors';
+import { getPlayerSide, type MatchTeams } from './lineup';
+import type { Activity, MatchActivity } from './types';
+
+export const AUTO_CONFIRM_DELAY_MS = 72 * HOUR_MS;
+const DISPUTE_VOID_DELAY_MS = 7 * DAY_MS;
+
+export function isUnconfirmed({ status }: Pick<Activity, 'status'>): boolean {
+  return status === 'pending' || status === 'disputed';
+}
+
+export function isActivityOverdue({ deadline }: Activity, now: Instant): boolean {
+  return deadline !== null && deadline <= now;
+}
+
+/** The side opposite the creator confirms. If an organiser recorded the result, either side does. */
+export function canConfirmMatch(activity: MatchActivity, userId: string): boolean {
+  const side = getPlayerSide(activity.match, userId);
+  return isUnconfirmed(activity) && side !== null && side !== getPlayerSide(activity.match, activity.ownerId);
+}
+
+export function canDisputeMatch(activity: MatchActivity, userId: string): boolean {
+  return (
+    activity.status === 'pending' && userId !== activity.ownerId && activity.participantIds.includes(userId)
+  );
+}
+
+/** Returns true if registered players are on both sides, so that the result needs a confirmation. */
+export function hasRegisteredOpponent(match: MatchTeams | null): boolean {
+  return match !== null && match.teamA.length > 0 && match.teamB.length > 0;
+}
+
+/** Throws unless `activity` is unconfirmed, within its deadline and still at the `revision` that the caller saw. */
+export function assertMatchAnswerable(activity: Activity, revision: number, now: Instant): void {
+  if (!isUnconfirmed(activity) || isActivityOverdue(activity, now)) {
+    throw new DomainError('match_already_settled', `activity ${activity.id} is settled or past its deadline`);
+  }
+  if (activity.revision !== revision) {
+    throw new DomainError(
+      'match_revision_outdated',
+      `activity ${activity.id} is at revision ${activity.revision}, not ${revision}`,
+    );
+  }
+}
+
+/** Returns when a match disputed at `now` becomes void. A ladder match waits for an admin instead. */
+export function getDisputeDeadline(activity: Activity, now: Instant): Instant | null {
+  return activity.ladderId === null ? now + DISPUTE_VOID_DELAY_MS : null;
+}

@@ -1,0 +1,8 @@
+import { z } from 'zod';
+
+import { idSchema } from '../common';
+
+export const contactCommands = {
+  /** Sends a contact request, or accepts the one that `userId` has sent. */
+  addContact: { input: z.object({ userId: idSchema }) },
+};

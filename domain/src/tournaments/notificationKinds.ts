@@ -1,0 +1,3 @@
+import type { NotificationDefinitions } from '../notifications/definition';
+
+export const tournamentNotificationKinds = {} satisfies NotificationDefinitions;

@@ -1,0 +1,4 @@
+export * from './commands';
+export * from './settings';
+export * from './sportLevels';
+export * from './types';

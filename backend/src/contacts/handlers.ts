@@ -1,0 +1,3 @@
+import { addContact } from './addContact';
+
+export const contactHandlers = { addContact };

@@ -1,0 +1,4 @@
+import { setPhoto } from './photos';
+import { addSport, saveProfile } from './profile';
+
+export const userHandlers = { addSport, saveProfile, setPhoto };

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { type Control, type FieldPathByValue, type FieldValues, useController } from 'react-hook-form';
+
+import { TextField, type TextFieldProps } from './TextField';
+
+export interface FormTextFieldProps<Values extends FieldValues, Output> extends TextFieldProps {
+  control: Control<Values, unknown, Output>;
+  name: FieldPathByValue<Values, string>;
+}
+
+/** A `TextField` bound to a string field of a react-hook-form form. */
+export function FormTextField<Values extends FieldValues, Output>({
+  control,
+  name,
+  error,
+  ...fieldProps
+}: FormTextFieldProps<Values, Output>): ReactElement {
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState,
+  } = useController({ control, name });
+
+  return (
+    <TextField
+      ref={ref}
+      value={value}
+      onChangeText={onChange}
+      onBlur={onBlur}
+      error={fieldState.error?.message ?? error}
+      {...fieldProps}
+    />
+  );
+}

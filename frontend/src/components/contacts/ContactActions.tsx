@@ -1,0 +1,4 @@
+// STARTER
+export function ContactActions(_props: { userId: string }): null {
+  return null;
+}

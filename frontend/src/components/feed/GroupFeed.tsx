@@ -1,0 +1,4 @@
+// STARTER
+export function GroupFeed(_props: { groupId: string }): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// STARTER
+export function LatestPostsSection(): null {
+  return null;
+}

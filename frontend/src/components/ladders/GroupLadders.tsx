@@ -1,0 +1,4 @@
+// STARTER
+export function GroupLadders(_props: { groupId: string }): null {
+  return null;
+}

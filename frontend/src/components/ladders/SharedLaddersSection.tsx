@@ -1,0 +1,4 @@
+// STARTER
+export function SharedLaddersSection(_props: { userId: string }): null {
+  return null;
+}

@@ -1,0 +1,6 @@
+import type { ReportTarget } from '@crosscourt/domain';
+
+// STARTER
+export function ReportSheet(_props: { target: ReportTarget }): null {
+  return null;
+}

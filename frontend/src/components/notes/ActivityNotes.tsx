@@ -1,0 +1,4 @@
+// STARTER
+export function ActivityNotes(_props: { activityId: string }): null {
+  return null;
+}

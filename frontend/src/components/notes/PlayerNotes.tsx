@@ -1,0 +1,4 @@
+// STARTER
+export function PlayerNotes(_props: { playerId: string }): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// STARTER
+export function InviteToSessionSheet(_props: { userId: string }): null {
+  return null;
+}

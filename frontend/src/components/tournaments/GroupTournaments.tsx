@@ -1,0 +1,4 @@
+// STARTER
+export function GroupTournaments(_props: { groupId: string }): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+import type { HealthSource } from './types';
+
+// STARTER
+export const deviceHealthSources: HealthSource[] = [];

@@ -1,0 +1,6 @@
+import type { Coordinates } from '@crosscourt/domain';
+
+// STARTER
+export interface SessionMapProps {
+  center: Coordinates;
+}

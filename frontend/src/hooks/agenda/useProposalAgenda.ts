@@ -1,0 +1,6 @@
+import type { Agenda } from './types';
+
+// STARTER
+export function useProposalAgenda(): Agenda {
+  return { upcomingMatches: [], requests: [] };
+}

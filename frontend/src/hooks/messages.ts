@@ -1,0 +1,4 @@
+// STARTER
+export function useUnreadThreadCount(): number {
+  return 0;
+}

@@ -1,0 +1,106 @@
+import type { DomainError } from '@crosscourt/domain';
+import { skipToken, useQueries, useQueryClient } from '@tanstack/react-query';
+import { useContext, useEffect, useReducer, useState } from 'react';
+
+import { type DocumentSpec, getQueryKey, type ListSpec, type QuerySpec } from '../api/querySpecs';
+import { subscribeToSpec } from '../api/subscribeToSpec';
+import { ScreenFocusContext } from '../context/ScreenFocusContext';
+import { useServices } from '../context/ServicesContext';
+
+export interface QueryState<Data> {
+  /** Undefined until it has loaded. After an error it keeps its last value, unless access was denied. */
+  data: Data | undefined;
+  error: Error | null;
+  refetch: () => unknown;
+}
+
+export interface ListState<Item> extends QueryState<Item[]> {
+  hasMore: boolean;
+  loadMore: () => void;
+}
+
+/** Wraps data that needs no loading, for a component that takes a query. */
+export function createLoadedQuery<Data>(data: Data): QueryState<Data> {
+  return { data, error: null, refetch: () => undefined };
+}
+
+function selectData(results: { data: unknown }[]): unknown[] {
+  return results.map((result) => result.data);
+}
+
+/**
+ * Keeps the cached result of each spec current while the screen is in view. `extendedLimit` replaces
+ * the specs' limit without changing their cache keys, so a list stays visible while it grows.
+ */
+function useLiveResults(
+  specs: QuerySpec[],
+  extendedLimit?: number,
+): Omit<QueryState<unknown>, 'data'> & { results: unknown[] } {
+  const { firebase } = useServices();
+  const queryClient = useQueryClient();
+  const isFocused = useContext(ScreenFocusContext);
+  const [attemptCount, refetch] = useReducer((count: number) => count + 1, 0);
+  const [errors, setErrors] = useState<Record<number, DomainError | null>>({});
+
+  // Callers build their specs on every render; the JSON changes only when the content does.
+  const specsJson = JSON.stringify(specs);
+
+  useEffect(() => {
+    if (!isFocused) return;
+
+    const unsubscribers = (JSON.parse(specsJson) as QuerySpec[]).map((spec, index) => {
+      const queryKey = getQueryKey(spec);
+      return subscribeToSpec(firebase, extendedLimit ? { ...spec, limit: extendedLimit } : spec, {
+        onData(data) {
+          queryClient.setQueryData(queryKey, data);
+          setErrors((current) => (current[index] ? { ...current, [index]: null } : current));
+        },
+        onError(error) {
+          if (error.code === 'permission_denied') void queryClient.resetQueries({ queryKey, exact: true });
+          setErrors((current) => ({ ...current, [index]: error }));
+        },
+      });
+    });
+
+    return () => {
+      unsubscribers.forEach((unsubscribe) => unsubscribe());
+      setErrors({});
+    };
+  }, [firebase, queryClient, specsJson, extendedLimit, isFocused, attemptCount]);
+
+  const results = useQueries({
+    queries: specs.map((spec) => ({ queryKey: getQueryKey(spec), queryFn: skipToken }) as const),
+    combine: selectData,
+  });
+  return { results, error: Object.values(errors).find(Boolean) ?? null, refetch };
+}
+
+/** Follows one document. `data` is null if the document does not exist. A null spec loads nothing. */
+export function useLiveDocument<Data>(spec: DocumentSpec<Data> | null): QueryState<Data | null> {
+  const { results, ...state } = useLiveResults(spec ? [spec] : []);
+  return { ...state, data: results[0] as Data | null | undefined };
+}
+
+/** Follows a list. `loadMore` doubles its length, which keeps the reads proportional to the rows shown. */
+export function useLiveList<Item>(spec: ListSpec<Item> | null): ListState<Item> {
+  const specJson = JSON.stringify(spec);
+  const [extension, setExtension] = useState<{ specJson: string; limit: number }>();
+  const extendedLimit = extension?.specJson === specJson ? extension.limit : undefined;
+
+  const { results, ...state } = useLiveResults(spec ? [spec] : [], extendedLimit);
+  const data = results[0] as Item[] | undefined;
+  const limit = extendedLimit ?? spec?.limit ?? Infinity;
+  const hasMore = data !== undefined && data.length >= limit;
+
+  function loadMore(): void {
+    if (hasMore) setExtension({ specJson, limit: limit * 2 });
+  }
+  return { ...state, data, hasMore, loadMore };
+}
+
+/** Follows several lists and concatenates those that have loaded. */
+export function useLiveLists<Item>(specs: ListSpec<Item>[]): QueryState<Item[]> {
+  const { results, ...state } = useLiveResults(specs);
+  const loadedLists = results.filter((list) => list !== undefined) as Item[][];
+  return { ...state, data: specs.length > 0 && loadedLists.length === 0 ? undefined : loadedLists.flat() };
+}

@@ -1,0 +1,4 @@
+// STARTER
+export function CoachScreen(): null {
+  return null;
+}

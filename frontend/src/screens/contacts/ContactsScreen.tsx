@@ -1,0 +1,4 @@
+// STARTER
+export function ContactsScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// STARTER
+export function InviteScreen(): null {
+  return null;
+}

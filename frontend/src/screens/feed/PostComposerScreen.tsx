@@ -1,0 +1,4 @@
+// STARTER
+export function PostComposerScreen(): null {
+  return null;
+}

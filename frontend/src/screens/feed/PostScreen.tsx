@@ -1,0 +1,4 @@
+// STARTER
+export function PostScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// STARTER
+export function GroupFormScreen(): null {
+  return null;
+}

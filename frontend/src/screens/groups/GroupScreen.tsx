@@ -1,0 +1,4 @@
+// STARTER
+export function GroupScreen(): null {
+  return null;
+}

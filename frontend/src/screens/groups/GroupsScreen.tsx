@@ -1,0 +1,4 @@
+// STARTER
+export function GroupsScreen(): null {
+  return null;
+}

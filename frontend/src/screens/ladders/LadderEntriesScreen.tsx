@@ -1,0 +1,4 @@
+// STARTER
+export function LadderEntriesScreen(): null {
+  return null;
+}

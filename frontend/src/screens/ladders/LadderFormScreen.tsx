@@ -1,0 +1,4 @@
+// STARTER
+export function LadderFormScreen(): null {
+  return null;
+}

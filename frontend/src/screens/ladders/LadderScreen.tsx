@@ -1,0 +1,4 @@
+// STARTER
+export function LadderScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// STARTER
+export function ThreadScreen(): null {
+  return null;
+}

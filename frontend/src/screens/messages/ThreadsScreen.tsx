@@ -1,0 +1,4 @@
+// STARTER
+export function ThreadsScreen(): null {
+  return null;
+}

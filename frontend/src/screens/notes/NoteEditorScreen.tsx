@@ -1,0 +1,4 @@
+// STARTER
+export function NoteEditorScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// STARTER
+export function PlayScreen(): null {
+  return null;
+}

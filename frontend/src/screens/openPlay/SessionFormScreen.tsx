@@ -1,0 +1,4 @@
+// STARTER
+export function SessionFormScreen(): null {
+  return null;
+}

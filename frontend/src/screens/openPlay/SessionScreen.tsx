@@ -1,0 +1,4 @@
+// STARTER
+export function SessionScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// STARTER
+export function FindPlayersScreen(): null {
+  return null;
+}

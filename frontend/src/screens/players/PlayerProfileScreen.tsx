@@ -1,0 +1,4 @@
+// STARTER
+export function PlayerProfileScreen(): null {
+  return null;
+}

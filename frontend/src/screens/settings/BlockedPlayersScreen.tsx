@@ -1,0 +1,4 @@
+// STARTER
+export function BlockedPlayersScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// STARTER
+export function DeleteAccountScreen(): null {
+  return null;
+}

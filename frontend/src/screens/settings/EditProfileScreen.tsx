@@ -1,0 +1,4 @@
+// STARTER
+export function EditProfileScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// STARTER
+export function LegalScreen(): null {
+  return null;
+}

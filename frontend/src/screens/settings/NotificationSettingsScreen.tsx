@@ -1,0 +1,4 @@
+// STARTER
+export function NotificationSettingsScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// STARTER
+export function SportLevelsScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// STARTER
+export function ShareCardScreen(): null {
+  return null;
+}

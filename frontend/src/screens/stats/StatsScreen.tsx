@@ -1,0 +1,4 @@
+// STARTER
+export function StatsScreen(): null {
+  return null;
+}

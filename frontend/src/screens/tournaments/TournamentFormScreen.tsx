@@ -1,0 +1,4 @@
+// STARTER
+export function TournamentFormScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// STARTER
+export function TournamentScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// STARTER
+export function WearablesScreen(): null {
+  return null;
+}

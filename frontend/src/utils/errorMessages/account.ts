@@ -1,0 +1,3 @@
+import type { AccountErrorCode } from '@crosscourt/domain';
+
+export const accountErrorMessages: Record<AccountErrorCode, string> = {};

@@ -1,0 +1,3 @@
+import type { CoachErrorCode } from '@crosscourt/domain';
+
+export const coachErrorMessages: Record<CoachErrorCode, string> = {};

@@ -1,0 +1,3 @@
+import type { ContactErrorCode } from '@crosscourt/domain';
+
+export const contactErrorMessages: Record<ContactErrorCode, string> = {};

@@ -1,0 +1,3 @@
+import type { FeedErrorCode } from '@crosscourt/domain';
+
+export const feedErrorMessages: Record<FeedErrorCode, string> = {};

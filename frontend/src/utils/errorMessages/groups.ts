@@ -1,0 +1,3 @@
+import type { GroupErrorCode } from '@crosscourt/domain';
+
+export const groupErrorMessages: Record<GroupErrorCode, string> = {};

@@ -1,0 +1,3 @@
+import type { LadderErrorCode } from '@crosscourt/domain';
+
+export const ladderErrorMessages: Record<LadderErrorCode, string> = {};

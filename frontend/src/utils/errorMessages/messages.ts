@@ -1,0 +1,3 @@
+import type { MessageErrorCode } from '@crosscourt/domain';
+
+export const messageErrorMessages: Record<MessageErrorCode, string> = {};

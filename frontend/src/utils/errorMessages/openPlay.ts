@@ -1,0 +1,3 @@
+import type { OpenPlayErrorCode } from '@crosscourt/domain';
+
+export const openPlayErrorMessages: Record<OpenPlayErrorCode, string> = {};

@@ -1,0 +1,3 @@
+import type { TournamentErrorCode } from '@crosscourt/domain';
+
+export const tournamentErrorMessages: Record<TournamentErrorCode, string> = {};

@@ -1,0 +1,6 @@
+import type { SeedStep } from './steps';
+
+// STARTER
+export function createLadderSteps(): SeedStep[] {
+  return [];
+}

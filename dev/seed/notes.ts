@@ -1,0 +1,6 @@
+import type { SeedStep } from './steps';
+
+// STARTER
+export function createNoteSteps(): SeedStep[] {
+  return [];
+}

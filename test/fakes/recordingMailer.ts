@@ -1,0 +1,4 @@
+export function createRecordingMailer() {
+  const sentEmails = [];
+  return { sentEmails, sendEmail: async (email) => void sentEmails.push(email) };
+}

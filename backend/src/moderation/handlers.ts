@@ -1,1 +1,4 @@
-export const moderationHandlers = {};
+import { blockPlayer, unblockPlayer } from './blocking';
+import { sendReport } from './sendReport';
+
+export const moderationHandlers = { blockPlayer, sendReport, unblockPlayer };

@@ -1,3 +1,5 @@
 export * from './commands';
 export * from './errors';
+export * from './proposals';
+export * from './threads';
 export * from './types';

@@ -1,0 +1,70 @@
+import {
+  addThreadPreview,
+  assertProposalPlayable,
+  type CommandInput,
+  DomainError,
+  getAllowedProposalAnswers,
+  getNextMessageTime,
+  getOtherThreadMemberIds,
+  isProposalOpen,
+  type MessagePreview,
+  type Proposal,
+} from '@crosscourt/domain';
+
+import { cancelProposals, getScheduledChallenge } from './proposalStore';
+import { notifyThreadMembers } from './threadNotifications';
+import { getOwnThread } from './threadStore';
+import { findBlockedIds } from '../contacts/connections';
+import { type CommandContext, runTransaction, type TransactionContext } from '../core/context';
+import { getRequiredDocument, queryDocuments } from '../core/documents';
+
+/** Checks that `proposal` can be accepted. Returns the ids of the proposals whose agreed time it replaces. */
+async function checkAcceptance(context: TransactionContext, proposal: Proposal): Promise<string[]> {
+  const { challengeId } = proposal;
+  assertProposalPlayable(proposal, await getScheduledChallenge(context, challengeId), context.now);
+  if (challengeId === null) return [];
+
+  const replacedProposals = await queryDocuments(
+    context.transaction,
+    context.collections.proposals.where('challengeId', '==', challengeId).where('state', '==', 'accepted'),
+  );
+  return replacedProposals.filter(isProposalOpen).map(({ id }) => id);
+}
+
+export async function answerProposal(
+  commandContext: CommandContext,
+  { proposalId, answer }: CommandInput<'answerProposal'>,
+): Promise<void> {
+  await runTransaction(commandContext, async (context) => {
+    const { transaction, collections, userId, now } = context;
+    const proposalRef = collections.proposals.doc(proposalId);
+    const proposal = await getRequiredDocument(transaction, proposalRef);
+    const thread = await getOwnThread(context, proposal.threadId);
+    if (proposal.state === answer) return;
+    if (!getAllowedProposalAnswers(proposal, userId).includes(answer)) {
+      const code = proposal.state === 'pending' ? 'permission_denied' : 'proposal_closed';
+      throw new DomainError(
+        code,
+        `user ${userId} cannot set ${proposal.state} proposal ${proposalId} to ${answer}`,
+      );
+    }
+
+    const replacedIds = answer === 'accepted' ? await checkAcceptance(context, proposal) : [];
+    const otherIds = getOtherThreadMemberIds(thread, userId);
+    const blockedIds = await findBlockedIds(context, userId, otherIds);
+
+    transaction.update(proposalRef, { state: answer });
+    cancelProposals(context, replacedIds);
+    if (blockedIds.length > 0) return;
+
+    const preview: MessagePreview = {
+      messageId: proposalId,
+      senderId: userId,
+      kind: answer,
+      text: '',
+      createdAt: getNextMessageTime(thread, now),
+    };
+    transaction.set(collections.threads.doc(thread.id), addThreadPreview(thread, preview, otherIds));
+    notifyThreadMembers(context, thread, otherIds, { topic: 'proposal', kind: `proposal_${answer}` });
+  });
+}

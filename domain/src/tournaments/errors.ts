@@ -1,1 +1,15 @@
-export type TournamentErrorCode = never;
+export type TournamentErrorCode =
+  | 'tournament_not_open'
+  | 'tournament_already_started'
+  | 'tournament_has_entries'
+  | 'tournament_too_few_entries'
+  | 'tournament_full_single_elimination'
+  | 'tournament_full_round_robin'
+  | 'tournament_wrong_team_size'
+  | 'tournament_player_already_entered'
+  | 'tournament_player_not_member'
+  | 'tournament_entry_not_found'
+  | 'tournament_invitation_not_found'
+  | 'fixture_not_ready'
+  | 'fixture_already_decided'
+  | 'fixture_award_locked';

@@ -1,72 +1,56 @@
-import { type CommandInput, DomainError } from '@crosscourt/domain';
-import { FieldValue } from 'firebase-admin/firestore';
+import { type CommandInput, DomainError, getContactStatus } from '@crosscourt/domain';
 
-import { assertNotBlocked, getConnections } from './connections';
+import { assertNotBlocked, createContact, createContactRequest, getConnections } from './connections';
 import { type CommandContext, runTransaction, type TransactionContext } from '../core/context';
 import { checkDailyLimit } from '../core/dailyLimits';
 import { getRequiredDocument } from '../core/documents';
 import { createNotifications } from '../notifications/createNotifications';
 
-function writeContact(
-  { transaction, collections }: TransactionContext,
-  ownerId: string,
-  contactId: string,
-): void {
-  transaction.set(
-    collections.getConnectionsRef(ownerId),
-    {
-      contactIds: FieldValue.arrayUnion(contactId),
-      incomingRequestIds: FieldValue.arrayRemove(contactId),
-      outgoingRequestIds: FieldValue.arrayRemove(contactId),
-    },
-    { merge: true },
-  );
-}
-
-function writeRequest(
-  { transaction, collections }: TransactionContext,
-  senderId: string,
-  recipientId: string,
-): void {
-  transaction.set(
-    collections.getConnectionsRef(senderId),
-    { outgoingRequestIds: FieldValue.arrayUnion(recipientId) },
-    { merge: true },
-  );
-  transaction.set(
-    collections.getConnectionsRef(recipientId),
-    { incomingRequestIds: FieldValue.arrayUnion(senderId) },
-    { merge: true },
-  );
-}
-
-export async function addContact(
-  commandContext: CommandContext,
-  { userId: otherId }: CommandInput<'addContact'>,
+/**
+ * Makes the caller and `otherId` contacts if `otherId` has agreed, by a request of their own or by
+ * sharing their invite code. Otherwise sends them a request.
+ */
+export async function connectCallerToPlayer(
+  context: CommandContext & TransactionContext,
+  otherId: string,
+  { hasInviteCode }: { hasInviteCode: boolean },
 ): Promise<void> {
-  const { userId } = commandContext;
+  const { transaction, collections, userId } = context;
   if (otherId === userId)
-    throw new DomainError('invalid_input', `user ${userId} cannot be their own contact`);
+    throw new DomainError('contact_is_self', `user ${userId} cannot be their own contact`);
 
-  await runTransaction(commandContext, async (context) => {
-    const [connections] = await Promise.all([
-      getConnections(context, userId),
-      getRequiredDocument(context.transaction, context.collections.users.doc(otherId)),
-      assertNotBlocked(context, userId, [otherId]),
-    ]);
-    if (connections.contactIds.includes(otherId) || connections.outgoingRequestIds.includes(otherId)) return;
+  const [connections] = await Promise.all([
+    getConnections(context, userId),
+    getRequiredDocument(transaction, collections.users.doc(userId)),
+    getRequiredDocument(transaction, collections.users.doc(otherId)),
+    assertNotBlocked(context, userId, [otherId]),
+  ]);
+  const status = getContactStatus(connections, otherId);
+  if (status === 'contact') return;
 
-    const link = { type: 'profile', id: userId } as const;
-    if (connections.incomingRequestIds.includes(otherId)) {
-      writeContact(context, userId, otherId);
-      writeContact(context, otherId, userId);
-      createNotifications(context, [otherId], { kind: 'contact_added', actorId: userId, link });
-      return;
-    }
+  // One id per sender, so that cancelling and resending a request does not fill the recipient's inbox.
+  const notification = {
+    id: `contact_${userId}`,
+    actorId: userId,
+    link: { type: 'profile', id: userId },
+  } as const;
 
+  if (hasInviteCode || status === 'incoming') {
+    createContact(context, userId, otherId);
+    createNotifications(context, [otherId], { ...notification, kind: 'contact_added' });
+  } else if (status === 'none') {
     const recordOutreach = await checkDailyLimit(context, userId, 'outreach');
     recordOutreach();
-    writeRequest(context, userId, otherId);
-    createNotifications(context, [otherId], { kind: 'contact_requested', actorId: userId, link });
-  });
+    createContactRequest(context, userId, otherId);
+    createNotifications(context, [otherId], { ...notification, kind: 'contact_requested' });
+  }
+}
+
+export function addContact(
+  commandContext: CommandContext,
+  { userId }: CommandInput<'addContact'>,
+): Promise<void> {
+  return runTransaction(commandContext, (context) =>
+    connectCallerToPlayer(context, userId, { hasInviteCode: false }),
+  );
 }

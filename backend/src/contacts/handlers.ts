@@ -1,3 +1,4 @@
 import { addContact } from './addContact';
+import { removeContact } from './removeContact';
 
-export const contactHandlers = { addContact };
+export const contactHandlers = { addContact, removeContact };

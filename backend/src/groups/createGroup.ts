@@ -1,33 +1,38 @@
-import { buildSearchPrefixes, type CommandInput, getMembershipId } from '@crosscourt/domain';
+import { buildSearchPrefixes, type CommandInput } from '@crosscourt/domain';
 
-import { assertGroupAdmin } from './memberships';
+import { getDeletedGroups } from './groupStore';
+import { createMembership } from './memberships';
+import { updateGroupFields } from './updateGroup';
 import { type CommandContext, runTransaction } from '../core/context';
-import { getDocument } from '../core/documents';
+import { getDocument, getRequiredDocument } from '../core/documents';
+import { createInviteCode, getInviteDetailsRef, type InviteOwner } from '../invites/inviteStore';
 
 export async function createGroup(
   commandContext: CommandContext,
   { groupId, ...fields }: CommandInput<'createGroup'>,
 ): Promise<void> {
   await runTransaction(commandContext, async (context) => {
-    const { transaction, collections, userId, now } = context;
+    const { transaction, collections, userId } = context;
     const groupRef = collections.groups.doc(groupId);
+    const [existingGroup, deletedGroup] = await Promise.all([
+      getDocument(transaction, groupRef),
+      getDocument(transaction, getDeletedGroups(context).doc(groupId)),
+      getRequiredDocument(transaction, collections.users.doc(userId)),
+    ]);
 
-    const isRepeat = (await getDocument(transaction, groupRef)) !== null;
-    if (isRepeat) return assertGroupAdmin(context, groupId, userId);
+    // After a lost reply the form is sent again, possibly edited. Anyone but an admin is refused.
+    if (existingGroup || deletedGroup) return updateGroupFields(context, { groupId, ...fields });
 
-    const membershipId = getMembershipId(groupId, userId);
     transaction.create(groupRef, {
       ...fields,
       id: groupId,
       searchPrefixes: buildSearchPrefixes(fields.name),
       memberCount: 1,
     });
-    transaction.create(collections.memberships.doc(membershipId), {
-      id: membershipId,
-      groupId,
-      userId,
-      role: 'admin',
-      joinedAt: now,
-    });
+    createMembership(context, groupId, userId, 'admin');
+
+    const inviteOwner: InviteOwner = { type: 'group', id: groupId };
+    createInviteCode(context, inviteOwner);
+    transaction.set(getInviteDetailsRef(context, inviteOwner), { createdBy: userId }, { merge: true });
   });
 }

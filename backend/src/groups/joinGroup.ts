@@ -1,32 +1,39 @@
-import { type CommandInput, DomainError, getMembershipId } from '@crosscourt/domain';
+import { assertCanJoinGroup, type CommandInput, getMembershipId } from '@crosscourt/domain';
 
-import { getMembership } from './memberships';
-import { type CommandContext, runTransaction } from '../core/context';
-import { getRequiredDocument } from '../core/documents';
+import { getGroupDepartures, getRemovedMembers } from './groupStore';
+import { createMembership, getMembership } from './memberships';
+import { type CommandContext, runTransaction, type TransactionContext } from '../core/context';
+import { getDocument, getRequiredDocument } from '../core/documents';
 
-export async function joinGroup(
+/** Makes the caller a member of `groupId`, unless they already are one. */
+export async function addCallerToGroup(
+  context: CommandContext & TransactionContext,
+  groupId: string,
+  { hasInviteCode }: { hasInviteCode: boolean },
+): Promise<void> {
+  const { transaction, collections, userId } = context;
+  const groupRef = collections.groups.doc(groupId);
+  const [group, membership, removal] = await Promise.all([
+    getRequiredDocument(transaction, groupRef),
+    getMembership(context, groupId, userId),
+    getDocument(transaction, getRemovedMembers(context, groupId).doc(userId)),
+    getRequiredDocument(transaction, collections.users.doc(userId)),
+  ]);
+
+  if (membership) return;
+  assertCanJoinGroup(group, { hasInviteCode, isRemoved: removal !== null });
+
+  transaction.update(groupRef, { memberCount: group.memberCount + 1 });
+  createMembership(context, groupId, userId, 'member');
+  // Resuming an interrupted departure now would take a current member off their ladders.
+  transaction.delete(getGroupDepartures(context).doc(getMembershipId(groupId, userId)));
+}
+
+export function joinGroup(
   commandContext: CommandContext,
   { groupId }: CommandInput<'joinGroup'>,
 ): Promise<void> {
-  await runTransaction(commandContext, async (context) => {
-    const { transaction, collections, userId, now } = context;
-    const groupRef = collections.groups.doc(groupId);
-    const [group, membership] = await Promise.all([
-      getRequiredDocument(transaction, groupRef),
-      getMembership(context, groupId, userId),
-    ]);
-
-    if (membership) return;
-    if (!group.isListed) throw new DomainError('permission_denied', `group ${groupId} is invite-only`);
-
-    const membershipId = getMembershipId(groupId, userId);
-    transaction.update(groupRef, { memberCount: group.memberCount + 1 });
-    transaction.create(collections.memberships.doc(membershipId), {
-      id: membershipId,
-      groupId,
-      userId,
-      role: 'member',
-      joinedAt: now,
-    });
-  });
+  return runTransaction(commandContext, (context) =>
+    addCallerToGroup(context, groupId, { hasInviteCode: false }),
+  );
 }

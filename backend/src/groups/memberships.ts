@@ -1,7 +1,13 @@
-import { DomainError, getMembershipId, type Membership } from '@crosscourt/domain';
+import {
+  DomainError,
+  getMembershipId,
+  type Group,
+  type GroupRole,
+  type Membership,
+} from '@crosscourt/domain';
 
-import type { TransactionContext } from '../core/context';
-import { getDocument, getDocumentsById, queryDocuments } from '../core/documents';
+import type { CommandContext, TransactionContext } from '../core/context';
+import { getDocument, getDocumentsById, getRequiredDocument, queryDocuments } from '../core/documents';
 
 export function getMembership(
   { transaction, collections }: TransactionContext,
@@ -31,6 +37,36 @@ export async function assertGroupAdmin(
   if (membership?.role !== 'admin') {
     throw new DomainError('not_group_admin', `user ${userId} is not an admin of group ${groupId}`);
   }
+}
+
+/** Returns the group, or throws if the caller is not one of its admins. */
+export async function getAdministeredGroup(
+  context: CommandContext & TransactionContext,
+  groupId: string,
+): Promise<Group> {
+  await assertGroupAdmin(context, groupId, context.userId);
+  return getRequiredDocument(context.transaction, context.collections.groups.doc(groupId));
+}
+
+/** Returns the membership of a player whom the caller has named, or throws if they have none. */
+export async function getTargetMembership(
+  context: TransactionContext,
+  groupId: string,
+  userId: string,
+): Promise<Membership> {
+  const membership = await getMembership(context, groupId, userId);
+  if (membership) return membership;
+  throw new DomainError('group_member_not_found', `userId ${userId} not found in group ${groupId}`);
+}
+
+export function createMembership(
+  { transaction, collections, now }: TransactionContext,
+  groupId: string,
+  userId: string,
+  role: GroupRole,
+): void {
+  const id = getMembershipId(groupId, userId);
+  transaction.create(collections.memberships.doc(id), { id, groupId, userId, role, joinedAt: now });
 }
 
 export async function getGroupAdminIds(

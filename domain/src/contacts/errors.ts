@@ -1,1 +1,1 @@
-export type ContactErrorCode = never;
+export type ContactErrorCode = 'contact_is_self';

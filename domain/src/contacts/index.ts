@@ -1,3 +1,4 @@
 export * from './commands';
+export * from './contactStatus';
 export * from './errors';
 export * from './types';

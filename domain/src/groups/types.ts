@@ -10,7 +10,8 @@ export interface Group {
   memberCount: number;
 }
 
-export type GroupRole = 'admin' | 'member';
+export const GROUP_ROLES = ['admin', 'member'] as const;
+export type GroupRole = (typeof GROUP_ROLES)[number];
 
 /** Stored at `memberships/{groupId}_{userId}`. */
 export interface Membership {
@@ -19,6 +20,13 @@ export interface Membership {
   userId: string;
   role: GroupRole;
   joinedAt: Instant;
+}
+
+/** Stored at `groups/{groupId}/removedMembers/{id}` until an admin lets the player rejoin. */
+export interface RemovedMember {
+  /** The player's user id. */
+  id: string;
+  removedAt: Instant;
 }
 
 export function getMembershipId(groupId: string, userId: string): string {

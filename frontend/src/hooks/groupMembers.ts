@@ -1,0 +1,36 @@
+import { getSearchPrefix, type Membership, splitIntoChunks } from '@crosscourt/domain';
+import { useEffect } from 'react';
+
+import { usePlayerSearch } from './players';
+import { type ListState, useLiveList, useLiveLists } from './useLiveQuery';
+import { getGroupMembersSpec, getMembershipsAmongSpec } from '../api/groups';
+
+/** Firestore's limit on the values of an `in` filter. */
+const MAX_IN_FILTER_LENGTH = 30;
+
+/** Returns a group's memberships: all of them in pages, or those of the players matching `searchText`. */
+export function useGroupMemberships(groupId: string, searchText: string): ListState<Membership> {
+  const isSearching = getSearchPrefix(searchText) !== null;
+  const allMembersQuery = useLiveList(isSearching ? null : getGroupMembersSpec(groupId));
+
+  // Memberships hold no names, so the search finds players first and then their memberships.
+  const playersQuery = usePlayerSearch(searchText);
+  const playerIds = playersQuery.data?.map((user) => user.id) ?? [];
+  const foundMembersQuery = useLiveLists(
+    splitIntoChunks(playerIds, MAX_IN_FILTER_LENGTH).map((userIds) =>
+      getMembershipsAmongSpec(groupId, userIds),
+    ),
+  );
+
+  const needsNextPage = foundMembersQuery.data?.length === 0 && playersQuery.hasMore;
+  useEffect(() => {
+    if (needsNextPage) playersQuery.loadMore();
+  });
+
+  if (!isSearching) return allMembersQuery;
+  return {
+    ...playersQuery,
+    data: playersQuery.data && foundMembersQuery.data,
+    error: playersQuery.error ?? foundMembersQuery.error,
+  };
+}

@@ -1,1 +1,3 @@
-export const healthHandlers = {};
+import { saveHealthRecordings } from './saveHealthRecordings';
+
+export const healthHandlers = { saveHealthRecordings };

@@ -1,2 +1,5 @@
 export * from './commands';
+export * from './metrics';
+export * from './recordings';
 export * from './types';
+export * from './windows';

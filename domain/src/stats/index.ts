@@ -1,1 +1,6 @@
-export {};
+export * from './calendar';
+export * from './periods';
+export * from './playerRecords';
+export * from './ratingHistory';
+export * from './records';
+export * from './sportStats';

@@ -1,0 +1,27 @@
+import {
+  applySessionDetails,
+  assertSessionCreator,
+  type CommandInput,
+  hasSameSessionDetails,
+} from '@crosscourt/domain';
+
+import { getAffectedUserIds, notifyAboutSession, runSessionTransaction, writeSession } from './sessionStore';
+import type { CommandContext } from '../core/context';
+
+export function updateSession(
+  commandContext: CommandContext,
+  input: CommandInput<'updateSession'>,
+): Promise<void> {
+  return runSessionTransaction(commandContext, input.sessionId, (context, session) => {
+    assertSessionCreator(session, context.userId);
+    const updatedSession = applySessionDetails(session, input.details, context.now);
+    if (hasSameSessionDetails(updatedSession, session)) return;
+
+    writeSession(context, updatedSession, session);
+    notifyAboutSession(context, updatedSession, {
+      kind: 'session_updated',
+      recipientIds: getAffectedUserIds(updatedSession),
+      actorId: context.userId,
+    });
+  });
+}

@@ -1,6 +1,131 @@
-import type { SeedStep } from './steps';
+import { type AppLink, MINUTE_MS } from '@crosscourt/domain';
 
-// STARTER
+import { DEMO_GROUP_ID, type DemoPlayerId } from './demoClub';
+import { createConfirmedMatchSteps } from './matchSteps';
+import { createCommandStep, getDayTime, getHoursAgo, type SeedStep } from './steps';
+
+const COMMENT_INTERVAL_MS = 25 * MINUTE_MS;
+
+interface DemoPost {
+  postId: string;
+  groupId?: string;
+  hoursAgo: number;
+  authorId: DemoPlayerId;
+  text: string;
+  links?: AppLink[];
+  isPinned?: boolean;
+  reactionUserIds: DemoPlayerId[];
+  comments?: [authorId: DemoPlayerId, text: string][];
+}
+
+const DEMO_POSTS: DemoPost[] = [
+  {
+    postId: 'five-setter-report',
+    hoursAgo: 150,
+    authorId: 'max',
+    text: 'Ravi talked me into best of five. Never again.',
+    links: [{ type: 'match', id: 'five-setter' }],
+    reactionUserIds: ['ravi'],
+  },
+  {
+    postId: 'welcome-ravi',
+    hoursAgo: 120,
+    authorId: 'sofia',
+    text: 'Ravi is running pickleball tasters for anyone curious, so say hello. And if you haven’t joined the ladder yet, now is the time.',
+    links: [
+      { type: 'profile', id: 'ravi' },
+      { type: 'ladder', id: 'winter-ladder' },
+      { type: 'group', id: DEMO_GROUP_ID },
+    ],
+    reactionUserIds: ['ravi', 'omar', 'zoe'],
+  },
+  {
+    postId: 'maya-match',
+    hoursAgo: 50,
+    authorId: 'maya',
+    text: 'Best tennis I’ve played in months. Thanks for the game!',
+    links: [{ type: 'match', id: 'tennis-3' }],
+    reactionUserIds: ['priya', 'kenji', 'sofia', 'tom'],
+    comments: [['kenji', 'Those lessons are paying off.']],
+  },
+  {
+    postId: 'court-closure',
+    hoursAgo: 40,
+    authorId: 'sofia',
+    text: 'Courts 1 and 2 are closed on Monday for resurfacing. Ladder matches move to courts 4 and 5.',
+    isPinned: true,
+    reactionUserIds: ['maya', 'jonas', 'lena', 'ben', 'ana'],
+    comments: [
+      ['tom', 'Will the floodlights on 4 be fixed by then?'],
+      ['sofia', 'Yes, the electrician has been. They stay on until 22:00.'],
+      ['max', 'I have court 5 at 18:00 and can swap if anyone needs it for a challenge.'],
+      ['maya', 'Thanks for sorting it, Sofia.'],
+    ],
+  },
+  {
+    postId: 'mill-park-nets',
+    groupId: 'mill-park',
+    hoursAgo: 36,
+    authorId: 'ravi',
+    text: 'The council has put up new nets on all four courts.',
+    reactionUserIds: ['omar', 'ben'],
+  },
+  {
+    postId: 'padel-booking',
+    groupId: 'tuesday-padel',
+    hoursAgo: 20,
+    authorId: 'kenji',
+    text: 'Court booked for Tuesday at 19:00. My turn to bring the balls.',
+    reactionUserIds: ['tom'],
+  },
+  {
+    postId: 'cup-supporters',
+    hoursAgo: 8,
+    authorId: 'max',
+    text: 'Come and cheer on the semi-finalists. I’m bringing cake.',
+    links: [{ type: 'tournament', id: 'new-year-cup' }],
+    reactionUserIds: ['noah', 'ines', 'diego'],
+    comments: [['noah', 'You had me at cake.']],
+  },
+  {
+    postId: 'lost-racket',
+    hoursAgo: 3,
+    authorId: 'ben',
+    text: 'Someone left a blue racket bag by court 3. It’s behind the bar.',
+    reactionUserIds: ['zoe'],
+    comments: [['zoe', 'That’s mine, thank you!']],
+  },
+];
+
+function createPostSteps(post: DemoPost): SeedStep[] {
+  const { postId, groupId = DEMO_GROUP_ID, authorId } = post;
+  const { text, links = [], isPinned = false, reactionUserIds, comments = [] } = post;
+  const time = getHoursAgo(post.hoursAgo);
+
+  return [
+    createCommandStep(time, authorId, 'createPost', { postId, groupId, text, links, isPinned }),
+    ...reactionUserIds.map((userId) =>
+      createCommandStep(time + MINUTE_MS, userId, 'setPostReaction', { postId, hasReacted: true }),
+    ),
+    ...comments.map(([userId, commentText], index) =>
+      createCommandStep(time + (index + 1) * COMMENT_INTERVAL_MS, userId, 'createComment', {
+        commentId: `${postId}-${index}`,
+        postId,
+        text: commentText,
+      }),
+    ),
+  ];
+}
+
 export function createFeedSteps(): SeedStep[] {
-  return [];
+  return [
+    ...createConfirmedMatchSteps({
+      activityId: 'five-setter',
+      start: getDayTime(-9, 7),
+      teamA: ['max'],
+      teamB: ['ravi'],
+      score: '4-6 7-5 6-7 6-3 12-10',
+    }),
+    ...DEMO_POSTS.flatMap(createPostSteps),
+  ];
 }

@@ -21,6 +21,7 @@ export function createSystemPost(
     id: postRef.id,
     groupId,
     authorId: null,
+    isAuthorAdmin: false,
     kind: POST_KINDS[event.type],
     text: '',
     links,

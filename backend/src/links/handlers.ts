@@ -1,1 +1,3 @@
-export const linkHandlers = {};
+import { resolveLink } from './resolveLink';
+
+export const linkHandlers = { resolveLink };

@@ -1,1 +1,1 @@
-export type FeedErrorCode = never;
+export type FeedErrorCode = 'post_deleted' | 'not_author_or_admin';

@@ -1,3 +1,5 @@
 export * from './commands';
 export * from './errors';
+export * from './posts';
+export * from './shareCard';
 export * from './types';

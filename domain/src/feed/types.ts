@@ -34,6 +34,8 @@ export interface Post {
   groupId: string;
   /** Null for a system post. */
   authorId: string | null;
+  /** True if the author was an admin of the group when they posted. */
+  isAuthorAdmin: boolean;
   kind: 'user' | 'tournament' | 'ranking';
   text: string;
   links: AppLink[];

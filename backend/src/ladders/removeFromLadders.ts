@@ -1,9 +1,19 @@
+import { removeLadderPlayer } from '@crosscourt/domain';
+
+import { updateLadder } from './ladderStore';
 import type { ServerContext } from '../core/context';
 
-// STARTER
-/** Removes `userId` from every ladder of `groupId` by the ordinary leaving rule. Safe to repeat. */
+/** Removes `userId` and their pair invitations from every ladder of `groupId`. Safe to repeat. */
 export async function removeFromLadders(
-  _context: ServerContext,
-  _groupId: string,
-  _userId: string,
-): Promise<void> {}
+  context: ServerContext,
+  groupId: string,
+  userId: string,
+): Promise<void> {
+  const snapshot = await context.collections.ladders.where('groupId', '==', groupId).select().get();
+
+  for (const { id: ladderId } of snapshot.docs) {
+    await updateLadder(context, ladderId, (ladder) =>
+      removeLadderPlayer(ladder, { userId, now: context.now }),
+    );
+  }
+}

@@ -1,3 +1,14 @@
+export * from './away';
+export * from './challenges';
 export * from './commands';
+export { applyChallengeDeadlines, extendChallengeDeadline } from './deadlines';
+export { appendLadderEntries, deleteLadderEntry, removeLadderPlayer } from './entries';
 export * from './errors';
+export * from './invitations';
+export * from './ordering';
+export * from './restrictions';
+export * from './results';
+export * from './selectors';
+export * from './settings';
 export * from './types';
+export type { LadderEffect, LadderUpdate } from './updates';

@@ -2,11 +2,20 @@ import { resumeAccountDeletions } from './account/resumeAccountDeletions';
 import { processMatchDeadlines } from './activities/processMatchDeadlines';
 import type { ServerContext } from './core/context';
 import { logError } from './core/logging';
+import { resumeGroupDepartures } from './groups/departures';
 import { processChallengeDeadlines } from './ladders/processChallengeDeadlines';
+import { sendPendingReports } from './moderation/reportEmails';
 import { sendPendingEmails } from './notifications/sendPendingEmails';
 
 // E-mails go last, so that those caused by the earlier steps leave in the same run.
-const STEPS = [processMatchDeadlines, processChallengeDeadlines, resumeAccountDeletions, sendPendingEmails];
+const STEPS = [
+  resumeGroupDepartures,
+  processMatchDeadlines,
+  processChallengeDeadlines,
+  resumeAccountDeletions,
+  sendPendingReports,
+  sendPendingEmails,
+];
 
 /** Applies every deadline up to `context.now`. Safe to repeat, and to run concurrently with itself. */
 export async function processDeadlines(context: ServerContext): Promise<void> {

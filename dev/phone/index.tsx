@@ -1,4 +1,3 @@
-import NetInfo from '@react-native-community/netinfo';
 import { registerRootComponent } from 'expo';
 import { createURL } from 'expo-linking';
 
@@ -7,17 +6,11 @@ import type { Services } from '../../frontend/src/context/ServicesContext';
 import { deviceServices } from '../../frontend/src/device/deviceServices';
 import { NativeSessionMap } from '../../frontend/src/device/map/NativeSessionMap';
 import { connectEmulators } from '../connectEmulators';
-import { LOOPBACK_HOST, PORTS } from '../environment';
+import { LOOPBACK_HOST } from '../environment';
 import { createDemoHealthSources } from '../fakes/fakeHealthSource';
 import { createFakePushService } from '../fakes/fakePushService';
 
 const host = process.env.EXPO_PUBLIC_EMULATOR_HOST ?? LOOPBACK_HOST;
-
-// By default NetInfo polls a host on the internet.
-NetInfo.configure({
-  reachabilityUrl: `http://${host}:${PORTS.phone}/status`,
-  reachabilityTest: (response) => Promise.resolve(response.ok),
-});
 
 const services: Services = {
   ...deviceServices,

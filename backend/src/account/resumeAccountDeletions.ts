@@ -1,4 +1,9 @@
+import { getAccountStates } from '../core/accountState';
 import type { ServerContext } from '../core/context';
+import { processInPages } from '../core/processInPages';
+import { eraseAccount } from './eraseAccount';
 
-// STARTER
-export async function resumeAccountDeletions(_context: ServerContext): Promise<void> {}
+export function resumeAccountDeletions(context: ServerContext): Promise<void> {
+  const pendingQuery = getAccountStates(context).where('isDeletionPending', '==', true);
+  return processInPages(pendingQuery, ({ id: userId }) => eraseAccount(context, userId));
+}

@@ -1,5 +1,13 @@
-import { DomainError } from '@crosscourt/domain';
-import type { CollectionReference, DocumentReference, Query, Transaction } from 'firebase-admin/firestore';
+import { DomainError, splitIntoChunks } from '@crosscourt/domain';
+import type {
+  CollectionReference,
+  DocumentReference,
+  Firestore,
+  Query,
+  Transaction,
+} from 'firebase-admin/firestore';
+
+const DELETE_BATCH_SIZE = 400;
 
 export async function getDocument<Data>(
   transaction: Transaction,
@@ -32,4 +40,16 @@ export async function getDocumentsById<Data>(
 export async function queryDocuments<Data>(transaction: Transaction, query: Query<Data>): Promise<Data[]> {
   const snapshot = await transaction.get(query);
   return snapshot.docs.map((document) => document.data());
+}
+
+/** Deletes any number of documents, in batches and outside a transaction. */
+export async function deleteDocuments(
+  firestore: Firestore,
+  refs: readonly DocumentReference<unknown>[],
+): Promise<void> {
+  for (const chunk of splitIntoChunks(refs, DELETE_BATCH_SIZE)) {
+    const batch = firestore.batch();
+    for (const ref of chunk) batch.delete(ref);
+    await batch.commit();
+  }
 }

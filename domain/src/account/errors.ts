@@ -1,1 +1,1 @@
-export type AccountErrorCode = never;
+export type AccountErrorCode = 'recent_sign_in_required';

@@ -15,6 +15,8 @@ export const emailSchema = z
   .max(254, EMAIL_MESSAGE)
   .pipe(z.email(EMAIL_MESSAGE));
 
+export const currentPasswordSchema = z.string().min(1, 'Enter your password.');
+
 export const newPasswordSchema = z
   .string()
   .min(8, 'Use at least 8 characters.')

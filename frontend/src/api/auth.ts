@@ -2,6 +2,7 @@ import type { SignInCodeResult } from '@crosscourt/domain';
 import {
   createUserWithEmailAndPassword,
   onAuthStateChanged,
+  onIdTokenChanged,
   signInWithCustomToken,
   signInWithEmailAndPassword,
   signOut,
@@ -22,6 +23,20 @@ export function subscribeToUserId(
   listener: (userId: string | null) => void,
 ): () => void {
   return onAuthStateChanged(auth, (authUser) => listener(authUser?.uid ?? null));
+}
+
+export interface AccountEmail {
+  address: string;
+  isVerified: boolean;
+}
+
+export function subscribeToAccountEmail(
+  { auth }: FirebaseServices,
+  listener: (email: AccountEmail | null) => void,
+): () => void {
+  return onIdTokenChanged(auth, (authUser) =>
+    listener(authUser?.email ? { address: authUser.email, isVerified: authUser.emailVerified } : null),
+  );
 }
 
 export function requestSignInCode(firebase: FirebaseServices, email: string): Promise<void> {

@@ -9,6 +9,7 @@ const FIREBASE_ERROR_CODES: Record<string, ErrorCode> = {
   'auth/invalid-credential': 'wrong_credentials',
   'auth/user-not-found': 'wrong_credentials',
   'auth/wrong-password': 'wrong_credentials',
+  'auth/requires-recent-login': 'recent_sign_in_required',
   'auth/email-already-in-use': 'email_in_use',
   'auth/too-many-requests': 'too_many_sign_in_attempts',
 };

@@ -32,6 +32,8 @@ interface ChipProps {
   label: string;
   onPress: () => void;
   isSelected?: boolean;
+  /** For a chip that is an action rather than a choice. */
+  isTinted?: boolean;
   /** Such as `chevron-down` for a chip that opens a sheet, or `close` for one that removes itself. */
   trailingIcon?: IconName;
   accessibilityLabel?: string;
@@ -41,11 +43,13 @@ export function Chip({
   label,
   onPress,
   isSelected = false,
+  isTinted = false,
   trailingIcon,
   accessibilityLabel = label,
 }: ChipProps): ReactElement {
   const styles = useStyles();
-  const color = isSelected ? 'onFill' : 'textMuted';
+  const unselectedColor = isTinted ? 'link' : 'textMuted';
+  const color = isSelected ? 'onFill' : unselectedColor;
 
   return (
     <Touchable
@@ -53,7 +57,7 @@ export function Chip({
       aria-selected={isSelected}
       hitSlop={HIT_SLOP}
       onPress={() => onPress()}
-      style={[styles.chip, isSelected && styles.selected]}
+      style={[styles.chip, isTinted && styles.tinted, isSelected && styles.selected]}
     >
       <AppText variant="captionStrong" color={color} numberOfLines={1} style={styles.label}>
         {label}
@@ -114,6 +118,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADII.chip,
     backgroundColor: colors.surfaceMuted,
   },
+  tinted: { backgroundColor: colors.linkTint },
   selected: { backgroundColor: colors.primary },
   label: { flexShrink: 1 },
   row: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACING.gutter, marginVertical: -HIT_SLOP },

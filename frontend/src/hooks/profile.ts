@@ -1,8 +1,7 @@
 import { type CommandRequest, roundHomeCoordinate, type UserSettings } from '@crosscourt/domain';
 import { useMutation } from '@tanstack/react-query';
-import { getLocales } from 'expo-localization';
 
-import { type Mutation, useOnlineMutation } from './useOnlineMutation';
+import { type Mutation, type MutationOptions, useOnlineMutation } from './useOnlineMutation';
 import { runCommand } from '../api/commands';
 import { updateSettings } from '../api/users';
 import { useUserId } from '../context/AccountContext';
@@ -12,28 +11,25 @@ import { showToast } from '../utils/feedback';
 
 export type HomeCoordinates = Pick<UserSettings, 'homeLat' | 'homeLng'>;
 
-export interface NewProfile extends CommandRequest<'saveProfile'> {
-  jpegBase64: string | null;
-  homeArea: string;
+/** The photo that the profile already has, or a new one. Null in either means no photo. */
+export type PhotoChoice = { currentUrl: string | null } | { jpegBase64: string | null };
+
+export interface ProfileValues
+  extends CommandRequest<'saveProfile'>, Pick<UserSettings, 'homeArea' | 'distanceUnit'> {
+  photo: PhotoChoice;
   homeCoordinates: HomeCoordinates;
 }
 
-export function useCreateProfile(): Mutation<NewProfile> {
+export function useSaveProfile(options?: MutationOptions<ProfileValues, void>): Mutation<ProfileValues> {
   const { firebase } = useServices();
   const userId = useUserId();
 
-  return useOnlineMutation(async ({ name, sportLevels, jpegBase64, homeArea, homeCoordinates }) => {
-    const distanceUnit = getLocales()[0].measurementSystem === 'us' ? 'mi' : 'km';
-
+  return useOnlineMutation(async ({ name, sportLevels, photo, homeArea, homeCoordinates, distanceUnit }) => {
     // The settings go first, because the app leaves Onboarding as soon as the profile exists.
     await updateSettings(firebase, userId, { homeArea, ...homeCoordinates, distanceUnit });
     await runCommand(firebase, 'saveProfile', { name, sportLevels });
-    if (jpegBase64 === null) return;
-
-    await runCommand(firebase, 'setPhoto', { jpegBase64 }).catch(() =>
-      showToast('error', 'Your photo didn’t upload. Add it again in Settings.'),
-    );
-  });
+    if ('jpegBase64' in photo) await runCommand(firebase, 'setPhoto', photo);
+  }, options);
 }
 
 export function usePickPhoto(onPicked: (jpegBase64: string) => void): Mutation<void, string | null> {

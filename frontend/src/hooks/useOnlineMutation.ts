@@ -1,9 +1,14 @@
 import { DomainError } from '@crosscourt/domain';
-import { onlineManager, useMutation, type UseMutationResult } from '@tanstack/react-query';
+import {
+  onlineManager,
+  useMutation,
+  type UseMutationOptions,
+  type UseMutationResult,
+} from '@tanstack/react-query';
 
 import { showErrorToast, showToast } from '../utils/feedback';
 
-export interface MutationOptions<Input, Output> {
+export interface MutationOptions<Input, Output> extends Pick<UseMutationOptions, 'mutationKey' | 'scope'> {
   /** Shown as a toast, with a haptic. */
   successMessage?: string;
   onSuccess?: (output: Output, input: Input) => void;
@@ -16,9 +21,10 @@ export type Mutation<Input, Output = void> = UseMutationResult<Output, Error, In
 /** A mutation that needs a connection, and fails at once with `offline` when there is none. */
 export function useOnlineMutation<Input = void, Output = void>(
   sendRequest: (input: Input) => Promise<Output>,
-  { successMessage, onSuccess, onError = showErrorToast }: MutationOptions<Input, Output> = {},
+  { successMessage, onSuccess, onError = showErrorToast, ...options }: MutationOptions<Input, Output> = {},
 ): Mutation<Input, Output> {
   return useMutation({
+    ...options,
     mutationFn(input: Input) {
       if (!onlineManager.isOnline()) throw new DomainError('offline', 'device is offline');
       return sendRequest(input);

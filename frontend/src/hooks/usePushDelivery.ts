@@ -1,4 +1,9 @@
-import { type AppNotification, formatNotificationText, getNotificationDefinition } from '@crosscourt/domain';
+import {
+  type AppLink,
+  type AppNotification,
+  formatNotificationText,
+  getNotificationDefinition,
+} from '@crosscourt/domain';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { useUnreadNotifications } from './notifications';
@@ -8,7 +13,7 @@ import { useServices } from '../context/ServicesContext';
 import { NOTIFICATION_CATEGORY_STYLES } from '../utils/notificationCategories';
 
 /** Passes each notification that arrives while the app is running to `PushService.send`, once. */
-export function usePushDelivery(): void {
+export function usePushDelivery(isLinkInView: (link: AppLink) => boolean): void {
   const { push, firebase } = useServices();
   const { userId, queryClient } = useAccount();
   const { mutedCategories } = useSettings();
@@ -18,9 +23,9 @@ export function usePushDelivery(): void {
 
   const deliverNotification = useEffectEvent(async (notification: AppNotification) => {
     const { category } = getNotificationDefinition(notification.kind);
-    if (mutedCategories.includes(category)) return;
-
     const { actorId, link } = notification;
+    if (mutedCategories.includes(category) || (link && isLinkInView(link))) return;
+
     const actor =
       actorId === null ? null : await queryClient.ensureQueryData(getUserQueryOptions(firebase, actorId));
     const body = formatNotificationText(notification, getPlayerName(actor));

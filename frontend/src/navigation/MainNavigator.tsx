@@ -2,6 +2,7 @@ import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 
 import { MainStack } from './MainStack';
 import { ThemedNavigationContainer } from './ThemedNavigationContainer';
+import { useIsThreadInView } from './useIsThreadInView';
 import { useOpenLink } from './useOpenLink';
 import type { PendingLink } from './usePendingLink';
 import { useReminders } from '../hooks/agenda/useReminders';
@@ -11,7 +12,7 @@ import { usePushDelivery } from '../hooks/usePushDelivery';
 
 /** Work that continues whichever screen is in view. As a sibling of the stack, it never renders a screen again. */
 function BackgroundTasks(): null {
-  usePushDelivery();
+  usePushDelivery(useIsThreadInView());
   useReminders();
   useAutomaticHealthSync();
   useOfflinePrefetch();

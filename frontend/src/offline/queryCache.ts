@@ -1,4 +1,4 @@
-import { DAY_MS, MINUTE_MS } from '@crosscourt/domain';
+import { DAY_MS, MINUTE_MS, SECOND_MS } from '@crosscourt/domain';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { QueryClient } from '@tanstack/react-query';
@@ -21,7 +21,7 @@ export function createQueryClient(): QueryClient {
       // Unused results stay in memory because they are what the app shows offline.
       queries: { gcTime: Infinity, staleTime: 10 * MINUTE_MS, retry: 1 },
       // An offline mutation must fail with a message, not wait silently.
-      mutations: { networkMode: 'always', gcTime: 0 },
+      mutations: { networkMode: 'always', gcTime: SECOND_MS },
     },
   });
 }

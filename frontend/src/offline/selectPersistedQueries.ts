@@ -26,8 +26,9 @@ function countQueryBytes(query: CachedQuery): number {
   );
 }
 
-/** The app cannot start without the player's own profile; after that, notes are evicted last. */
+/** Unsent messages exist nowhere else and the app cannot start without the profile. Notes rank next. */
 function getRetentionRank({ queryHash }: CachedQuery, userId: string): number {
+  if (queryHash === '["outbox"]') return 3;
   if (queryHash.includes(`"users/${userId}"`) || queryHash.includes(`"users/${userId}/private/`)) return 2;
   return queryHash.includes(`"users/${userId}/notes`) ? 1 : 0;
 }

@@ -15,7 +15,7 @@ import { formatDay, formatDuration } from '../../utils/formatDates';
 import { joinDetails } from '../../utils/joinDetails';
 import { SportIcon } from '../artwork/SportIcon';
 import { Icon } from '../Icon';
-import { ListRow } from '../ListRow';
+import { ListRow, type ListRowProps } from '../ListRow';
 import { RatingDifferenceTag } from '../ratings/RatingDifferenceTag';
 import { Tag } from '../Tag';
 
@@ -27,7 +27,10 @@ const STATUS_INDICATORS: Partial<Record<ActivityStatus, ReactElement>> = {
 };
 
 /** One of the viewer's activities, which opens its detail screen. */
-export function ActivityRow({ summary }: { summary: ActivitySummary }): ReactElement {
+export function ActivityRow({
+  summary,
+  ...rowProps
+}: { summary: ActivitySummary } & Pick<ListRowProps, 'onPress' | 'control' | 'trailing'>): ReactElement {
   const { id, sport, type, start, durationMin, status, match } = summary;
   const navigation = useNavigation();
   const now = useNow();
@@ -51,6 +54,7 @@ export function ActivityRow({ summary }: { summary: ActivitySummary }): ReactEle
         )
       }
       onPress={() => navigation.navigate('ActivityDetail', { activityId: id })}
+      {...rowProps}
     />
   );
 }

@@ -2,28 +2,29 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
 import { createThemedStyles, useTheme } from '../../context/ThemeContext';
-import { usePickPhoto } from '../../hooks/profile';
+import { type PhotoChoice, usePickPhoto } from '../../hooks/profile';
 import { Icon } from '../Icon';
 import { Column, Row } from '../Layout';
 import { Avatar } from '../players/Avatar';
 import { TextButton } from '../TextButton';
 import { Touchable } from '../Touchable';
 
-export function formatPhotoDataUrl(jpegBase64: string | null): string | null {
-  return jpegBase64 === null ? null : `data:image/jpeg;base64,${jpegBase64}`;
+function getPhotoUrl(photo: PhotoChoice): string | null {
+  if ('currentUrl' in photo) return photo.currentUrl;
+  return photo.jpegBase64 === null ? null : `data:image/jpeg;base64,${photo.jpegBase64}`;
 }
 
 interface PhotoFieldProps {
   name: string;
-  photoUrl: string | null;
-  /** Receives null when the photo is removed. */
-  onChange: (jpegBase64: string | null) => void;
+  value: PhotoChoice;
+  onChange: (photo: PhotoChoice) => void;
 }
 
-export function PhotoField({ name, photoUrl, onChange }: PhotoFieldProps): ReactElement {
+export function PhotoField({ name, value, onChange }: PhotoFieldProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
-  const pickPhoto = usePickPhoto(onChange);
+  const pickPhoto = usePickPhoto((jpegBase64) => onChange({ jpegBase64 }));
+  const photoUrl = getPhotoUrl(value);
 
   return (
     <Column align="center" style={styles.container}>
@@ -39,7 +40,9 @@ export function PhotoField({ name, photoUrl, onChange }: PhotoFieldProps): React
       </Touchable>
       <Row gap={28}>
         <TextButton label={photoUrl ? 'Change photo' : 'Add a photo (optional)'} onPress={pickPhoto.mutate} />
-        {photoUrl !== null && <TextButton label="Remove" color="danger" onPress={() => onChange(null)} />}
+        {photoUrl !== null && (
+          <TextButton label="Remove" color="danger" onPress={() => onChange({ jpegBase64: null })} />
+        )}
       </Row>
     </Column>
   );

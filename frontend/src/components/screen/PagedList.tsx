@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { FlatList, View } from 'react-native';
 
 import type { QueryState } from '../../hooks/useLiveQuery';
@@ -19,6 +19,7 @@ interface PagedListProps<Item> {
   /** Draws the rows as one card. Otherwise each item is its own card. */
   isGrouped?: boolean;
   hasFloatingButton?: boolean;
+  ref?: Ref<FlatList<Item>>;
 }
 
 /** A virtualized list with its loading, error, offline and empty states, which loads more at its end. */
@@ -30,6 +31,7 @@ export function PagedList<Item extends { id: string }>({
   header,
   isGrouped = false,
   hasFloatingButton,
+  ref,
 }: PagedListProps<Item>): ReactElement {
   const contentStyle = useContentStyle(hasFloatingButton);
   const items = query.data ?? [];
@@ -45,6 +47,7 @@ export function PagedList<Item extends { id: string }>({
 
   return (
     <FlatList
+      ref={ref}
       data={items}
       renderItem={renderCell}
       ListHeaderComponent={header ? <Column style={{ marginBottom: SPACING.gap }}>{header}</Column> : null}

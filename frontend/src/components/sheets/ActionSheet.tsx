@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 
 import { ListCard } from '../ListCard';
 import { ListRow, type ListRowProps } from '../ListRow';
@@ -12,14 +12,15 @@ export interface SheetAction extends Pick<
   onPress: () => void;
 }
 
-interface ActionSheetProps {
+/** Children go above the actions. */
+interface ActionSheetProps extends PropsWithChildren {
   title: string;
   /** False entries are skipped, so that an action can be written as `condition && { … }`. */
   actions: (SheetAction | false)[];
 }
 
 /** A menu, or a single choice if the actions have `isChecked`. It closes before it runs an action. */
-export function ActionSheet({ title, actions }: ActionSheetProps): ReactElement {
+export function ActionSheet({ title, actions, children }: ActionSheetProps): ReactElement {
   const closeSheet = useCloseSheet();
 
   function runAction({ onPress }: SheetAction): void {
@@ -29,11 +30,15 @@ export function ActionSheet({ title, actions }: ActionSheetProps): ReactElement 
 
   return (
     <Sheet title={title}>
-      <ListCard>
-        {actions.map(
-          (action) => action && <ListRow key={action.title} {...action} onPress={() => runAction(action)} />,
-        )}
-      </ListCard>
+      {children}
+      {actions.some(Boolean) && (
+        <ListCard>
+          {actions.map(
+            (action) =>
+              action && <ListRow key={action.title} {...action} onPress={() => runAction(action)} />,
+          )}
+        </ListCard>
+      )}
     </Sheet>
   );
 }

@@ -1,6 +1,7 @@
 import { sortByKey } from '@crosscourt/domain';
 
 import { useConnections } from '../users';
+import { scheduleChallenges } from './scheduleChallenges';
 import type { Agenda, PendingRequest, UpcomingMatch } from './types';
 import { useLadderAgenda } from './useLadderAgenda';
 import { useMatchRequests } from './useMatchRequests';
@@ -32,16 +33,24 @@ function getDueTime({ start, playBy }: UpcomingMatch): number {
 
 /** Returns what the viewer has to play and to answer across all areas, soonest first. */
 export function useAgenda(): Agenda {
-  const agendas = [useLadderAgenda(), useTournamentAgenda(), useSessionAgenda(), useProposalAgenda()];
+  const ladders = useLadderAgenda();
+  const tournaments = useTournamentAgenda();
+  const sessions = useSessionAgenda();
+  const proposals = useProposalAgenda();
   const matchRequests = useMatchRequests();
   const contactRequests = useConnections().incomingRequestIds.map(buildContactRequest);
 
-  const requests = [...matchRequests, ...agendas.flatMap((agenda) => agenda.requests), ...contactRequests];
+  const upcomingMatches = [
+    ...scheduleChallenges(ladders.upcomingMatches, proposals.upcomingMatches),
+    ...tournaments.upcomingMatches,
+    ...sessions.upcomingMatches,
+  ];
+  const areaRequests = [ladders, tournaments, sessions, proposals].flatMap((agenda) => agenda.requests);
   return {
-    upcomingMatches: sortByKey(
-      agendas.flatMap((agenda) => agenda.upcomingMatches),
-      getDueTime,
+    upcomingMatches: sortByKey(upcomingMatches, getDueTime),
+    requests: sortByKey(
+      [...matchRequests, ...areaRequests, ...contactRequests],
+      ({ deadline }) => deadline ?? NO_DEADLINE,
     ),
-    requests: sortByKey(requests, ({ deadline }) => deadline ?? NO_DEADLINE),
   };
 }

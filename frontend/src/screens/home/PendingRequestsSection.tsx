@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { ExpandableSection } from './ExpandableSection';
+import { ExpandableSection } from '../../components/ExpandableSection';
 import { Button } from '../../components/Button';
 import { ListRow } from '../../components/ListRow';
 import { PlayerAvatar } from '../../components/players/Avatar';

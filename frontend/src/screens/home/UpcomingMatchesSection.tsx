@@ -1,7 +1,7 @@
 import { getMatchSourceKey } from '@crosscourt/domain';
 import type { ReactElement } from 'react';
 
-import { ExpandableSection } from './ExpandableSection';
+import { ExpandableSection } from '../../components/ExpandableSection';
 import { UpcomingMatchSheet } from './UpcomingMatchSheet';
 import { useUpcomingMatchText } from './useUpcomingMatchText';
 import { SportIcon } from '../../components/artwork/SportIcon';

@@ -1,37 +1,40 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { getLocales } from 'expo-localization';
 import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { View } from 'react-native';
 
-import { ONBOARDING_STEPS, onboardingSchema } from './onboardingSteps';
+import { ONBOARDING_STEPS } from './onboardingSteps';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Layout';
 import { NO_HOME_COORDINATES } from '../../components/profile/HomeCoordinatesField';
+import { profileFormSchema } from '../../components/profile/profileFields';
 import { Footer } from '../../components/screen/Footer';
 import { BareScreen } from '../../components/screen/Screen';
 import { ScreenIntro } from '../../components/screen/ScreenIntro';
 import { ScrollContent } from '../../components/screen/ScrollContent';
 import { createThemedStyles } from '../../context/ThemeContext';
 import { useSignOut } from '../../hooks/auth';
-import { type NewProfile, useCreateProfile } from '../../hooks/profile';
+import { type ProfileValues, useSaveProfile } from '../../hooks/profile';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { SPACING } from '../../theme/layout';
 
-const EMPTY_PROFILE: NewProfile = {
+const EMPTY_PROFILE: ProfileValues = {
   name: '',
-  jpegBase64: null,
+  photo: { currentUrl: null },
   sportLevels: [],
   homeArea: '',
   homeCoordinates: NO_HOME_COORDINATES,
+  distanceUnit: getLocales()[0].measurementSystem === 'us' ? 'mi' : 'km',
 };
 
 export function OnboardingScreen(): ReactElement {
   const styles = useStyles();
   const signOut = useSignOut();
-  const createProfile = useCreateProfile();
-  const form = useForm<NewProfile>({
-    resolver: zodResolver(onboardingSchema),
+  const saveProfile = useSaveProfile();
+  const form = useForm<ProfileValues>({
+    resolver: zodResolver(profileFormSchema),
     defaultValues: EMPTY_PROFILE,
     mode: 'onChange',
   });
@@ -42,7 +45,7 @@ export function OnboardingScreen(): ReactElement {
   const isLastStep = stepIndex === ONBOARDING_STEPS.length - 1;
 
   async function completeStep(): Promise<void> {
-    if (isLastStep) await form.handleSubmit((profile) => createProfile.mutate(profile))();
+    if (isLastStep) await form.handleSubmit((profile) => saveProfile.mutate(profile))();
     else if (await form.trigger(field)) setStepIndex(stepIndex + 1);
   }
 
@@ -67,12 +70,12 @@ export function OnboardingScreen(): ReactElement {
           title={title}
           message={message}
         />
-        <Fields control={form.control} onContinue={completeStep} />
+        <Fields control={form.control} />
       </ScrollContent>
       <Footer>
         <Button
           label={isLastStep ? 'Start playing' : 'Continue'}
-          isBusy={createProfile.isPending}
+          isBusy={saveProfile.isPending}
           onPress={completeStep}
         />
       </Footer>

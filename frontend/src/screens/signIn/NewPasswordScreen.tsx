@@ -1,20 +1,12 @@
-import { newPasswordSchema } from '@crosscourt/domain';
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
-import { z } from 'zod';
 
 import { Button } from '../../components/Button';
-import { Column, Row } from '../../components/Layout';
-import { Footer } from '../../components/screen/Footer';
+import { Column } from '../../components/Layout';
 import { BareScreen } from '../../components/screen/Screen';
 import { ScreenIntro } from '../../components/screen/ScreenIntro';
 import { ScrollContent } from '../../components/screen/ScrollContent';
-import { PasswordField } from '../../components/signIn/PasswordField';
+import { NewPasswordForm } from '../../components/signIn/NewPasswordForm';
 import type { PasswordPromptReason } from '../../context/PasswordPromptContext';
-import { useSetPassword } from '../../hooks/auth';
-
-const formSchema = z.object({ password: newPasswordSchema });
 
 const MESSAGES: Record<PasswordPromptReason, string> = {
   forgotten: 'You’re signed in. Set a new password, or keep using e-mailed codes.',
@@ -29,30 +21,15 @@ export function NewPasswordScreen({
   reason: PasswordPromptReason;
   onDone: () => void;
 }): ReactElement {
-  const form = useForm({ resolver: zodResolver(formSchema), defaultValues: { password: '' } });
-  const setPassword = useSetPassword(onDone);
-  const submitPassword = form.handleSubmit(({ password }) => setPassword.mutate(password));
-
   return (
     <BareScreen>
       <ScrollContent>
         <Column style={{ marginTop: 40 }}>
           <ScreenIntro icon="key-outline" title="Choose a new password" message={MESSAGES[reason]} />
-          <PasswordField
-            isNew
-            control={form.control}
-            name="password"
-            label="New password"
-            onSubmitEditing={() => submitPassword()}
-          />
+          <NewPasswordForm onSaved={onDone} />
+          <Button label="Not now" variant="secondary" onPress={onDone} />
         </Column>
       </ScrollContent>
-      <Footer>
-        <Row>
-          <Button isFlexible label="Not now" variant="secondary" onPress={onDone} />
-          <Button isFlexible label="Save password" isBusy={setPassword.isPending} onPress={submitPassword} />
-        </Row>
-      </Footer>
     </BareScreen>
   );
 }

@@ -1,11 +1,11 @@
-import { emailSchema, newPasswordSchema } from '@crosscourt/domain';
+import { currentPasswordSchema, emailSchema, newPasswordSchema } from '@crosscourt/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
 import { EMAIL_FIELD_PROPS } from './emailFieldProps';
-import { RequestStatus } from './RequestStatus';
+import { RequestStatus } from '../../components/signIn/RequestStatus';
 import { Button } from '../../components/Button';
 import { FormTextField } from '../../components/FormTextField';
 import { Row } from '../../components/Layout';
@@ -20,7 +20,7 @@ import { TextButton } from '../../components/TextButton';
 import { usePasswordSignIn, useRequestSignInCode } from '../../hooks/auth';
 import type { SignInScreenProps } from '../../navigation/routes';
 
-const signInSchema = z.object({ email: emailSchema, password: z.string().min(1, 'Enter your password.') });
+const signInSchema = z.object({ email: emailSchema, password: currentPasswordSchema });
 const signUpSchema = signInSchema.extend({ password: newPasswordSchema });
 
 const ACCOUNT_OPTIONS = [

@@ -6,7 +6,7 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { EMAIL_FIELD_PROPS } from './emailFieldProps';
-import { RequestStatus } from './RequestStatus';
+import { RequestStatus } from '../../components/signIn/RequestStatus';
 import { WelcomeHero } from './WelcomeHero';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';

@@ -46,7 +46,7 @@ export function ResultFields({
           </Section>
           <Section label="Who won">
             <SegmentedControl
-              options={buildOptions<Side>(sideNames)}
+              options={buildOptions<Side>({ A: `${sideNames.A} won`, B: `${sideNames.B} won` })}
               value={winner}
               onChange={changeWinner}
             />

@@ -1,9 +1,9 @@
 import { type ErrorCode, SECOND_MS } from '@crosscourt/domain';
 import type { ReactElement } from 'react';
 
-import { Button } from '../../components/Button';
-import { FieldError } from '../../components/FieldError';
-import { Notice } from '../../components/Notice';
+import { Button } from '../Button';
+import { FieldError } from '../FieldError';
+import { Notice } from '../Notice';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { getErrorCode, getErrorMessage } from '../../utils/errorMessages';
 

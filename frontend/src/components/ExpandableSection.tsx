@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from 'react';
 
-import { ListCard } from '../../components/ListCard';
-import { Section } from '../../components/Section';
-import { TextButton } from '../../components/TextButton';
+import { ListCard } from './ListCard';
+import { Section } from './Section';
+import { TextButton } from './TextButton';
 
 const COLLAPSED_ROW_COUNT = 3;
 

@@ -38,7 +38,8 @@ const crossPlatformTests = [
 module.exports = {
   testTimeout: 60_000,
   projects: [
-    { ...nodeProject, displayName: 'unit', testMatch: ['<rootDir>/{domain,frontend}/src/**/*.test.ts'] },
+    { ...nodeProject, displayName: 'unit', testMatch: ['<rootDir>/{domain,frontend,dev}/**/*.test.ts'] },
+    { ...nodeProject, displayName: 'release', testMatch: ['<rootDir>/test/release/**/*.test.ts'] },
     { ...nodeProject, displayName: 'rules', testMatch: ['<rootDir>/test/rules/**/*.test.ts'] },
     { ...serverProject, displayName: 'backend', testMatch: ['<rootDir>/test/backend/**/*.test.ts'] },
     createAppProject('ios', [...crossPlatformTests, '<rootDir>/test/screens/**/*.test.tsx']),

@@ -1,3 +1,5 @@
+import { Agent } from 'node:http';
+
 import { type App, initializeApp } from 'firebase-admin/app';
 
 import { LOOPBACK_HOST, PORTS, PROJECT_ID } from './environment';
@@ -9,5 +11,6 @@ export function connectAdminSdk(): App {
     FIRESTORE_EMULATOR_HOST: `${LOOPBACK_HOST}:${PORTS.firestore}`,
     FIREBASE_AUTH_EMULATOR_HOST: `${LOOPBACK_HOST}:${PORTS.auth}`,
   });
-  return initializeApp({ projectId: PROJECT_ID });
+  // A pooled connection can go stale while a test file loads, and the next Auth request would then fail.
+  return initializeApp({ projectId: PROJECT_ID, httpAgent: new Agent({ keepAlive: false }) });
 }

@@ -3,7 +3,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import execa, { type ExecaChildProcess, type Options } from 'execa';
 
 /** Keeps Expo, the Firebase CLI and the Admin SDK from contacting anything outside this machine. */
-const OFFLINE_ENVIRONMENT = {
+export const OFFLINE_ENVIRONMENT = {
   EXPO_OFFLINE: '1',
   EXPO_NO_TELEMETRY: '1',
   EXPO_UNSTABLE_HEADLESS: '1',
@@ -16,15 +16,21 @@ const POLL_INTERVAL_MS = 250;
 const STARTUP_TIMEOUT_MS = 180_000;
 const SHUTDOWN_TIMEOUT_MS = 20_000;
 
+type ProcessOptions = Omit<Options, 'env'> & { env?: Record<string, string> };
+
 const runningProcesses = new Set<ExecaChildProcess>();
 
 /** Starts a child process that `runScript` stops when the script ends. */
-export function startProcess(command: string, args: string[], options: Options = {}): ExecaChildProcess {
+export function startProcess(
+  command: string,
+  args: string[],
+  options: ProcessOptions = {},
+): ExecaChildProcess {
   const childProcess = execa(command, args, {
     stdio: ['ignore', 'inherit', 'inherit'],
     preferLocal: true,
     ...options,
-    env: { ...OFFLINE_ENVIRONMENT, ...options.env },
+    env: { ...process.env, ...OFFLINE_ENVIRONMENT, ...options.env },
   });
 
   runningProcesses.add(childProcess);

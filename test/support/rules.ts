@@ -3,35 +3,47 @@ import { doc, setDoc, setLogLevel } from 'firebase/firestore';
 
 import { LOOPBACK_HOST, PORTS, PROJECT_ID } from '../../dev/environment';
 
-let environment;
+const CURRENT_TIME_SECONDS = Math.floor(Date.now() / 1000);
 
-// The emulator has already loaded firestore.rules for this project.
-beforeAll(async () => {
-  setLogLevel('silent');
-  environment = await initializeTestEnvironment({
-    projectId: PROJECT_ID,
-    firestore: { host: LOOPBACK_HOST, port: PORTS.firestore },
+/** Without `rules`, the project keeps those that the emulator has loaded. */
+export function createRulesEnvironment(projectId = PROJECT_ID, rules = undefined) {
+  const clients = {};
+  let environment;
+
+  beforeAll(async () => {
+    setLogLevel('silent');
+    environment = await initializeTestEnvironment({
+      projectId,
+      firestore: { host: LOOPBACK_HOST, port: PORTS.firestore, rules },
+    });
   });
-});
+  afterAll(() => environment.cleanup());
 
-afterAll(() => environment.cleanup());
+  function createClient(userId, authTimeSeconds) {
+    const context =
+      userId === null
+        ? environment.unauthenticatedContext()
+        : environment.authenticatedContext(userId, { auth_time: authTimeSeconds });
+    return context.firestore();
+  }
 
-/** Returns a client that is signed in as `userId`, or signed out if it is null. */
-export function getClientFirestore(userId, authTimeSeconds = Math.floor(Date.now() / 1000)) {
-  const context =
-    userId === null
-      ? environment.unauthenticatedContext()
-      : environment.authenticatedContext(userId, { auth_time: authTimeSeconds });
-  return context.firestore();
+  return {
+    /** Returns a client that is signed in as `userId`, or signed out if it is null. */
+    getClientFirestore: (userId, authTimeSeconds = CURRENT_TIME_SECONDS) =>
+      (clients[`${userId}/${authTimeSeconds}`] ??= createClient(userId, authTimeSeconds)),
+
+    /** Writes `documents`, keyed by path, without applying the rules. */
+    writeDocuments: (documents) =>
+      environment.withSecurityRulesDisabled(async (context) => {
+        const firestore = context.firestore();
+        await Promise.all(
+          Object.entries(documents).map(([path, data]) => setDoc(doc(firestore, path), data)),
+        );
+      }),
+  };
 }
 
-/** Writes `documents`, keyed by path, without applying the rules. */
-export function writeDocuments(documents) {
-  return environment.withSecurityRulesDisabled(async (context) => {
-    const firestore = context.firestore();
-    await Promise.all(Object.entries(documents).map(([path, data]) => setDoc(doc(firestore, path), data)));
-  });
-}
+export const { getClientFirestore, writeDocuments } = createRulesEnvironment();
 
 /** Resolves to true if the rules allow `request`, and to false if they deny it. */
 export async function isAllowed(request) {

@@ -1,6 +1,6 @@
 import { test } from '@playwright/test';
 
-import { captureScreen, enterScore, openAsDemoPlayer, pressElement, typeText } from '../support';
+import { captureScreen, enterScore, openAsDemoPlayer, pressElement, setOffline, typeText } from '../support';
 
 test('home and notifications', async ({ page }) => {
   await openAsDemoPlayer(page, 'maya');
@@ -39,7 +39,7 @@ test('logging an activity', async ({ page }) => {
 test('logging offline', async ({ page }) => {
   await openAsDemoPlayer(page, 'maya');
   await pressElement(page, 'Log activity', 'Practice');
-  await page.context().setOffline(true);
+  await setOffline(page, true);
   await pressElement(page, 'Save');
   await captureScreen(page, 'activity-waiting', 'Waiting to upload');
   await pressElement(page, /1 activity waiting to upload/);

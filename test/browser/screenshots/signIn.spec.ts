@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { test } from '@playwright/test';
 
 import { readLatestSignInCode } from '../../../dev/mailbox';
-import { captureScreen, openPreview, pressElement, typeText } from '../support';
+import { captureScreen, openPreview, pressElement, setOffline, typeText } from '../support';
 
 test('signing in and onboarding', async ({ page }) => {
   const email = `alex.${randomUUID().slice(0, 4)}@example.test`;
@@ -11,10 +11,10 @@ test('signing in and onboarding', async ({ page }) => {
   await captureScreen(page, 'signIn-start', 'E-mail me a code');
 
   await typeText(page, 'E-mail', email);
-  await page.context().setOffline(true);
+  await setOffline(page, true);
   await pressElement(page, 'E-mail me a code');
   await captureScreen(page, 'signIn-offline', 'Retry');
-  await page.context().setOffline(false);
+  await setOffline(page, false);
 
   await pressElement(page, 'Use a password');
   await typeText(page, 'Password', 'not-my-password');

@@ -13,10 +13,11 @@ function queryElements(name) {
   return labelledElements.length > 0 ? labelledElements : screen.queryAllByText(name);
 }
 
-function waitUntil(getResult, description) {
+/** Polls `getResult`, which may be async, and returns its first truthy result. */
+export function waitUntil(getResult, description = 'condition was not met') {
   return waitFor(
-    () => {
-      const result = getResult();
+    async () => {
+      const result = await getResult();
       if (!result) throw new Error(description);
       return result;
     },

@@ -13,3 +13,4 @@ jest.mock('expo-localization', () => ({
   ],
   getLocales: () => [{ measurementSystem: 'metric' }],
 }));
+jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...require('@gorhom/bottom-sheet/mock') }));

@@ -147,6 +147,10 @@ export function createOpenPlaySteps(): SeedStep[] {
       userId: 'ana',
     }),
     createCommandStep(getHoursAgo(28), 'diego', 'joinSession', { sessionId: 'advanced-padel' }),
+    createCommandStep(getHoursAgo(27), 'sofia', 'cancelSession', {
+      sessionId: 'advanced-padel-week2',
+      scope: 'this_date',
+    }),
     createCommandStep(getHoursAgo(6), 'max', 'requestToJoinSession', { sessionId: 'advanced-padel' }),
     createCommandStep(getHoursAgo(4), 'kenji', 'inviteToSession', {
       sessionId: 'after-work-padel',

@@ -1,14 +1,7 @@
 import { buildSessions, DAY_MS, getSessionQueryFields, HOUR_MS } from '@crosscourt/domain';
 
 import { FakeSessionMap } from '../fakes/FakeSessionMap';
-import {
-  changeValue,
-  findElement,
-  hasElement,
-  pressElement,
-  typeText,
-  waitForRemoval,
-} from '../support/app/interactions';
+import { changeValue, findElement, hasElement, pressElement, typeText } from '../support/app/interactions';
 import { launchApp } from '../support/app/launchApp';
 import { buildSessionDetails, createRandomCoordinates, createSession } from '../support/openPlay';
 import { createId, createPlayer, createPlayers, createTestContext, readCollection } from '../support/server';

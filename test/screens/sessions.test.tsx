@@ -1,5 +1,6 @@
-import { HOUR_MS } from '@crosscourt/domain';
+import { getSessionThreadId, HOUR_MS } from '@crosscourt/domain';
 
+import { fetchList } from '../../frontend/src/api/firestore';
 import { enterScore, findElement, pressElement, typeText } from '../support/app/interactions';
 import { killApp, launchApp } from '../support/app/launchApp';
 import { createSession, readSession } from '../support/openPlay';
@@ -131,4 +132,15 @@ it('logs a match against a stranger on the roster', async () => {
   expect(await readCollection('activities', { ownerId: maya.id })).toMatchObject([
     { start, source: { type: 'session', sessionId } },
   ]);
+});
+
+it('stops a player who has left from reading the chat', async () => {
+  const sessionId = await createSession(tom, { joiners: [maya] });
+  const messagesSpec = { path: `threads/${getSessionThreadId(sessionId)}/messages`, limit: 1 };
+  const { firebase } = (await launchApp({ player: maya })).services;
+  await fetchList(firebase, messagesSpec);
+
+  await maya.runCommand('leaveSession', { sessionId });
+
+  await expect(fetchList(firebase, messagesSpec)).rejects.toMatchObject({ code: 'permission_denied' });
 });

@@ -33,11 +33,18 @@ export function cancelSession(
     const laterSessions =
       input.scope === 'this_and_later' ? await getLaterSessions(context, firstSession) : [];
 
-    for (const session of [firstSession, ...laterSessions]) {
+    const cancellations = await Promise.all(
+      [firstSession, ...laterSessions].map(async (session) => ({
+        session,
+        recipientIds: await getAffectedUserIds(context, session),
+      })),
+    );
+
+    for (const { session, recipientIds } of cancellations) {
       writeSession(context, { ...session, isCancelled: true }, session);
       notifyAboutSession(context, session, {
         kind: 'session_cancelled',
-        recipientIds: getAffectedUserIds(session),
+        recipientIds,
         actorId: context.userId,
       });
     }

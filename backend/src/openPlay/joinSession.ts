@@ -1,3 +1,5 @@
+import { setTimeout } from 'node:timers/promises';
+
 import {
   addToSession,
   type CommandInput,
@@ -6,7 +8,6 @@ import {
   hasJoinedSession,
 } from '@crosscourt/domain';
 import { GrpcStatus } from 'firebase-admin/firestore';
-import { setTimeout } from 'node:timers/promises';
 
 import { assertSessionAvailable } from './assertSessionAvailable';
 import { notifyAboutSession, writeSession } from './sessionStore';

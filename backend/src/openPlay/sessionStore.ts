@@ -5,6 +5,7 @@ import {
   type OpenSession,
 } from '@crosscourt/domain';
 
+import { findBlockedIds } from '../contacts/connections';
 import { runTransaction, type ServerContext, type TransactionContext } from '../core/context';
 import { getRequiredDocument } from '../core/documents';
 import { writeSessionThread } from '../messages/sessionThreads';
@@ -37,9 +38,21 @@ export function notifyAboutSession(
   });
 }
 
-/** Returns everyone who is told about an edit or a cancellation. */
-export function getAffectedUserIds({ players, waitlist, requesterIds, invitations }: OpenSession): string[] {
-  return [...players, ...waitlist, ...requesterIds, ...invitations.map(({ userId }) => userId)];
+/**
+ * Returns everyone who is told about an edit or a cancellation. A block with the creator silences this
+ * only for those who have not joined, since the others still plan to come.
+ */
+export async function getAffectedUserIds(
+  context: TransactionContext,
+  session: OpenSession,
+): Promise<string[]> {
+  const pendingIds = [...session.requesterIds, ...session.invitations.map(({ userId }) => userId)];
+  const blockedIds = await findBlockedIds(context, session.creatorId, pendingIds);
+  return [
+    ...session.players,
+    ...session.waitlist,
+    ...pendingIds.filter((userId) => !blockedIds.includes(userId)),
+  ];
 }
 
 function hasSameThreadFields(first: OpenSession, second: OpenSession): boolean {

@@ -33,6 +33,14 @@ function buildScatteredSessions({ center, radiusKm }) {
   });
 }
 
+/** Applies the `array-contains-any` filter of the Firestore query. */
+function selectByCells(sessions, area) {
+  const cells = getCoveringCells(area);
+  return sessions.filter((session) =>
+    getSessionQueryFields(session).geohashCells.some((cell) => cells.includes(cell)),
+  );
+}
+
 describe('search by distance', () => {
   it.each([
     ['in London', 51.47, -0.22, 25],
@@ -48,13 +56,18 @@ describe('search by distance', () => {
       (session) => calculateReferenceDistanceKm(area.center, session) <= radiusKm,
     );
 
-    const cells = getCoveringCells(area);
-    const candidates = sessions.filter((session) =>
-      getSessionQueryFields(session).geohashCells.some((cell) => cells.includes(cell)),
-    );
+    const candidates = selectByCells(sessions, area);
 
     expect(expectedSessions.length).toBeGreaterThan(30);
     expect(filterSessions(candidates, { ...NO_CRITERIA, area }, NOW)).toEqual(expectedSessions);
+  });
+
+  it('selects only the 30 nearby sessions when 9,970 others are at least 100 km away', () => {
+    const nearbyLatitudes = Array.from({ length: 30 }, (_, index) => 51.47 + index * 0.007);
+    const distantLatitudes = Array.from({ length: 9970 }, (_, index) => 50.57 - index * 0.001);
+    const sessions = [...nearbyLatitudes, ...distantLatitudes].map((lat) => buildSession({ lat }));
+
+    expect(selectByCells(sessions, { center: { lat: 51.47, lng: -0.22 }, radiusKm: 25 })).toHaveLength(30);
   });
 
   it('covers any area with at most 25 cells', () => {

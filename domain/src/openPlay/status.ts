@@ -1,5 +1,6 @@
 import type { Instant } from '../common';
 import { DomainError } from '../errors';
+import { MAX_RATING, MIN_RATING } from '../ratings';
 import type { OpenSession, SessionInvitation, SessionLevelRange } from './types';
 
 export type SessionPhase = 'upcoming' | 'started' | 'cancelled';
@@ -28,6 +29,10 @@ export function hasJoinedSession({ players, waitlist }: OpenSession, userId: str
 
 export function findSessionInvitation(session: OpenSession, userId: string): SessionInvitation | undefined {
   return session.invitations.find((invitation) => invitation.userId === userId);
+}
+
+export function isWholeLevelScale({ minLevel, maxLevel }: SessionLevelRange): boolean {
+  return minLevel === MIN_RATING && maxLevel === MAX_RATING;
 }
 
 export function isWithinSessionLevels({ minLevel, maxLevel }: SessionLevelRange, rating: number): boolean {

@@ -1,6 +1,6 @@
 import { DAY_MS } from '@crosscourt/domain';
 
-import { createSession, readSession } from '../../support/openPlay';
+import { buildSessionDetails, createSession, readSession } from '../../support/openPlay';
 import {
   createPlayer,
   createPlayers,
@@ -84,6 +84,18 @@ describe('with a creator, a player and an outsider', () => {
       await expect(users[caller].runCommand(commandName, input)).rejects.toMatchObject({ code });
     },
   );
+
+  it('does not send an edit to an invitee who has since blocked the creator', async () => {
+    await users.creator.runCommand('inviteToSession', input);
+    await users.outsider.runCommand('blockPlayer', { userId: users.creator.id });
+
+    await users.creator.runCommand('updateSession', {
+      ...input,
+      details: buildSessionDetails({ place: 'Glasshouse' }),
+    });
+
+    expect(await readNotificationKinds(users.outsider)).not.toContain('session_updated');
+  });
 
   it('counts a repeated invitation once towards the daily limit', async () => {
     await users.creator.runCommand('inviteToSession', input);

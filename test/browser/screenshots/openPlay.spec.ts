@@ -28,6 +28,10 @@ test('a session as a player', async ({ page }) => {
   await captureScreen(page, 'play-session-invited', 'Decline');
   await page.goto('/session/advanced-padel');
   await captureScreen(page, 'play-session-level', 'Ask to join');
+  await page.goto('/session/advanced-padel-week2');
+  await captureScreen(page, 'play-session-cancelled', 'CANCELLED');
+  await page.goto('/session/missing');
+  await captureScreen(page, 'play-session-missing', 'No longer available');
   await page.goto('/profile/max');
   await pressElement(page, 'Invite to play');
   await captureScreen(page, 'play-invite-sheet', /^Riverside, court 4 ·/);

@@ -38,6 +38,7 @@ export function PlayScreen({ navigation }: TabScreenProps<'Play'>): ReactElement
   const sessionsQuery = useSessionSearch(filters, origin);
 
   const sessions = sessionsQuery.data ?? [];
+  const isEmpty = sessionsQuery.data?.length === 0;
   const createButtonProps = { label: 'Create session', onPress: () => navigation.navigate('SessionForm') };
 
   const listHeader = (
@@ -74,10 +75,14 @@ export function PlayScreen({ navigation }: TabScreenProps<'Play'>): ReactElement
             query={sessionsQuery}
             header={listHeader}
             empty={
-              <NoSessionsState filters={filters} onClearFilters={() => setFilters(CLEARED_SESSION_FILTERS)} />
+              <NoSessionsState
+                filters={filters}
+                onCreate={createButtonProps.onPress}
+                onClearFilters={() => setFilters(CLEARED_SESSION_FILTERS)}
+              />
             }
           />
-          <FloatingButton {...createButtonProps} />
+          {!isEmpty && <FloatingButton {...createButtonProps} />}
         </>
       )}
     </Screen>

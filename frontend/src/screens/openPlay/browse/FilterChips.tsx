@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { LevelFilterSheet } from './LevelFilterSheet';
 import { buildOptions, Chip, ChipRow, type Option } from '../../../components/Chip';
+import { getLevelRangeAround } from '../../../components/openPlay/LevelRangeSteppers';
 import { formatLevelRange } from '../../../components/openPlay/sessionText';
 import { ActionSheet } from '../../../components/sheets/ActionSheet';
 import { DateTimeSheet } from '../../../components/sheets/DateTimeSheet';
@@ -17,7 +18,6 @@ import {
 import { useNow } from '../../../hooks/useNow';
 import { useSettings } from '../../../hooks/users';
 import { formatDay } from '../../../utils/formatDates';
-import { getLevelRangeAround } from '../LevelRangeSteppers';
 
 const DISTANCES = [5, 10, 25, 50, 100];
 

@@ -1,15 +1,15 @@
-import type { SessionLevelRange } from '@crosscourt/domain';
+import { isWholeLevelScale, type SessionLevelFilter, type SessionLevelRange } from '@crosscourt/domain';
 import { type ReactElement, useState } from 'react';
 
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
+import { LevelRangeSteppers } from '../../../components/openPlay/LevelRangeSteppers';
 import { Sheet } from '../../../components/sheets/Sheet';
 import { useCloseSheet } from '../../../components/sheets/SheetHost';
-import { LevelRangeSteppers } from '../LevelRangeSteppers';
 
 interface LevelFilterSheetProps {
   initialRange: SessionLevelRange;
-  onSubmit: (range: SessionLevelRange) => void;
+  onSubmit: (level: SessionLevelFilter) => void;
 }
 
 export function LevelFilterSheet({ initialRange, onSubmit }: LevelFilterSheetProps): ReactElement {
@@ -18,7 +18,7 @@ export function LevelFilterSheet({ initialRange, onSubmit }: LevelFilterSheetPro
 
   function submitRange(): void {
     closeSheet();
-    onSubmit(range);
+    onSubmit(isWholeLevelScale(range) ? 'any' : range);
   }
 
   return (

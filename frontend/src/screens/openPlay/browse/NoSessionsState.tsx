@@ -1,30 +1,30 @@
 import type { ReactElement } from 'react';
 
 import { Button } from '../../../components/Button';
+import { Row } from '../../../components/Layout';
 import { EmptyState } from '../../../components/states/EmptyState';
 import type { SessionFilters } from '../../../hooks/openPlayFilters';
 
-export function NoSessionsState({
-  filters,
-  onClearFilters,
-}: {
+interface NoSessionsStateProps {
   filters: SessionFilters;
   onClearFilters: () => void;
-}): ReactElement {
+  onCreate: () => void;
+}
+
+export function NoSessionsState({ filters, onClearFilters, onCreate }: NoSessionsStateProps): ReactElement {
   const { sport, date, maxDistance, level } = filters;
   const hasFilters = sport !== null || date !== 'any' || maxDistance !== null || level !== 'any';
 
-  if (!hasFilters)
-    return (
-      <EmptyState title="No sessions yet" message="Create the first one, and players nearby can join you." />
-    );
   return (
     <EmptyState
       sport={sport ?? undefined}
-      title="No sessions found"
-      message="Look further afield, or create one for players nearby to join."
+      title={hasFilters ? 'No sessions found' : 'No sessions yet'}
+      message={hasFilters ? 'Widen the search, or host a game.' : 'Host one, and players nearby can join.'}
     >
-      <Button label="Show all sessions" variant="tinted" onPress={onClearFilters} />
+      <Row gap={8} justify="center" canWrap>
+        {hasFilters && <Button isSmall label="Show all" variant="tinted" onPress={onClearFilters} />}
+        <Button isSmall label="Create session" icon="add" onPress={onCreate} />
+      </Row>
     </EmptyState>
   );
 }

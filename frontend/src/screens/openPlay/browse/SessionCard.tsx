@@ -1,4 +1,4 @@
-import { type OpenSession, type SessionStanding, SPORT_NAMES } from '@crosscourt/domain';
+import { type OpenSession, type SessionStanding, SPORT_NAMES, truncateText } from '@crosscourt/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -16,6 +16,9 @@ import { TOUCH_TARGET } from '../../../theme/layout';
 import { formatTime } from '../../../utils/formatDates';
 import { joinDetails } from '../../../utils/joinDetails';
 import { JoinButton } from '../JoinButton';
+
+/** Leaves room for the distance within two lines. */
+const MAX_PLACE_LENGTH = 40;
 
 const STANDING_TAGS: Partial<Record<SessionStanding, TagProps>> = {
   creator: { label: 'Hosting', tone: 'success', icon: 'star' },
@@ -35,7 +38,7 @@ export function SessionCard({
   const standingTag = STANDING_TAGS[useSessionStanding(session)];
 
   const title = `${formatTime(session.start)} ${SPORT_NAMES[session.sport]}`;
-  const subtitle = joinDetails(session.place, distanceText);
+  const subtitle = joinDetails(truncateText(session.place, MAX_PLACE_LENGTH), distanceText);
   const levelText = formatLevelRange(session);
 
   function openSession(): void {
@@ -48,12 +51,16 @@ export function SessionCard({
         <Row>
           <SportIcon sport={session.sport} size={TOUCH_TARGET} />
           <Column gap={1} isFlexible>
-            <AppText variant="bodyStrong">{title}</AppText>
+            <Row gap={6}>
+              <AppText variant="bodyStrong" isFlexible>
+                {title}
+              </AppText>
+              <Tag label={levelText} />
+            </Row>
             <AppText variant="caption" color="textMuted" numberOfLines={2}>
               {subtitle}
             </AppText>
           </Column>
-          <Tag label={levelText} />
         </Row>
       </Touchable>
       <Row gap={8}>

@@ -5,8 +5,8 @@ import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SessionCard } from './SessionCard';
 import { getVenuesArea, groupByVenue, type Venue } from './venues';
 import { AppText } from '../../../components/AppText';
+import { Column, Row } from '../../../components/Layout';
 import { Notice } from '../../../components/Notice';
-import { Section } from '../../../components/Section';
 import type { MapPin } from '../../../device/map/types';
 import { useNow } from '../../../hooks/useNow';
 import { SPACING } from '../../../theme/layout';
@@ -33,15 +33,21 @@ function SessionCarousel({ sessions }: { sessions: OpenSession[] }): ReactElemen
   const cardWidth = useWindowDimensions().width - 2 * SPACING.gutter;
 
   function renderSession({ item: session, index }: { item: OpenSession; index: number }): ReactElement {
-    const counter = (
-      <AppText variant="footnote" color="textMuted">{`${index + 1} of ${sessions.length} here`}</AppText>
-    );
     return (
-      <View style={{ width: cardWidth }}>
-        <Section label={formatDay(session.start, now)} action={sessions.length > 1 && counter}>
-          <SessionCard session={session} distanceText={formatDistance(session)} />
-        </Section>
-      </View>
+      <Column gap={8} style={{ width: cardWidth }}>
+        <Row style={styles.heading}>
+          <AppText role="heading" variant="label" color="textMuted" isFlexible>
+            {formatDay(session.start, now)}
+          </AppText>
+          {sessions.length > 1 && (
+            <AppText
+              variant="footnote"
+              color="textMuted"
+            >{`${index + 1} of ${sessions.length} here`}</AppText>
+          )}
+        </Row>
+        <SessionCard session={session} distanceText={formatDistance(session)} />
+      </Column>
     );
   }
 
@@ -64,7 +70,7 @@ function SessionCarousel({ sessions }: { sessions: OpenSession[] }): ReactElemen
 interface VenueMapProps {
   sessions: OpenSession[];
   origin: Coordinates | null;
-  /** Floats over the top right of the map. */
+  /** Floats over the bottom right of the map, clear of its legal notice. */
   action: ReactNode;
 }
 
@@ -99,7 +105,8 @@ export function VenueMap({ sessions, origin, action }: VenueMapProps): ReactElem
 
 const styles = StyleSheet.create({
   map: { flex: 1, marginHorizontal: SPACING.gutter, marginTop: 2, marginBottom: 8 },
-  action: { position: 'absolute', top: SPACING.gap, right: SPACING.gap },
+  action: { position: 'absolute', bottom: 28, right: SPACING.gap },
+  heading: { paddingTop: 4, paddingHorizontal: SPACING.cardPadding },
   carousel: { flexGrow: 0, flexShrink: 0 },
   cards: { gap: CARD_GAP, paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.gap },
 });

@@ -13,7 +13,7 @@ const MIN_MAP_RADIUS_KM = 1;
 const MAX_MAP_RADIUS_KM = 200;
 
 /** Leaves room for the pin image above the farthest coordinate. */
-const MAP_MARGIN_FACTOR = 1.2;
+const MAP_MARGIN_FACTOR = 1.35;
 
 export interface Venue {
   /** The id of its first session. */

@@ -8,6 +8,7 @@ import { formatAvailability, formatLevelRange } from '../../../components/openPl
 import { Tag, type TagProps } from '../../../components/Tag';
 import { useUserId } from '../../../context/AccountContext';
 import { createThemedStyles } from '../../../context/ThemeContext';
+import { useIsCompact } from '../../../hooks/useIsCompact';
 import { useNow } from '../../../hooks/useNow';
 import { RADII } from '../../../theme/layout';
 import { formatDayAndTime } from '../../../utils/formatDates';
@@ -24,9 +25,11 @@ function getStatusTag(session: OpenSession, userId: string, now: Instant): TagPr
 }
 
 function Figure({ label, value }: { label: string; value: string }): ReactElement {
+  const isCompact = useIsCompact();
+
   return (
     <Column accessible aria-label={`${label}: ${value}`} gap={0}>
-      <AppText variant="figure" color="onFill">
+      <AppText variant={isCompact ? 'figureSmall' : 'figure'} color="onFill">
         {value}
       </AppText>
       <AppText variant="footnote" color="onFillMuted">

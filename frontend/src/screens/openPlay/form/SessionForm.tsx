@@ -1,7 +1,8 @@
 import { type OpenSession, SESSION_LIMITS, type SessionLevelRange, type Sport } from '@crosscourt/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactElement } from 'react';
+import { type ReactElement, useRef } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { sessionFormSchema, type SessionFormValues } from './formValues';
 import { PlaceFields } from './PlaceFields';
@@ -10,6 +11,11 @@ import { useDefaultCoordinates } from './useDefaultCoordinates';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { ListCard } from '../../../components/ListCard';
+import {
+  ANY_LEVEL_RANGE,
+  getLevelRangeAround,
+  LevelRangeSteppers,
+} from '../../../components/openPlay/LevelRangeSteppers';
 import { Footer } from '../../../components/screen/Footer';
 import { ScrollContent } from '../../../components/screen/ScrollContent';
 import { Section } from '../../../components/Section';
@@ -18,7 +24,6 @@ import { SportSelect } from '../../../components/SportSelect';
 import { StepperRow } from '../../../components/StepperRow';
 import { TextButton } from '../../../components/TextButton';
 import { useViewer } from '../../../context/ViewerContext';
-import { ANY_LEVEL_RANGE, getLevelRangeAround, LevelRangeSteppers } from '../LevelRangeSteppers';
 
 interface SessionFormProps {
   initialValues: SessionFormValues;
@@ -37,6 +42,7 @@ export function SessionForm({
 }: SessionFormProps): ReactElement {
   const { ratings } = useViewer();
   const defaultCoordinates = useDefaultCoordinates();
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const form = useForm({ resolver: zodResolver(sessionFormSchema), defaultValues: initialValues });
   const { control, formState, handleSubmit, setValue } = form;
   const { sport, slots, minLevel, maxLevel } = useWatch({ control, name: 'details' });
@@ -62,9 +68,13 @@ export function SessionForm({
     onSubmit({ details: { ...details, coordinates }, weekCount }, allowLeaving);
   }
 
+  function submitForm(): Promise<void> {
+    return handleSubmit(submitValues, () => scrollRef.current?.scrollTo({ y: 0 }))();
+  }
+
   return (
     <>
-      <ScrollContent>
+      <ScrollContent ref={scrollRef}>
         <SportSelect value={sport} onChange={changeSport} />
         <ScheduleFields control={control} canRepeat={editedSession === null} />
         <PlaceFields form={form} defaultCoordinates={defaultCoordinates} />
@@ -92,7 +102,7 @@ export function SessionForm({
         <Button
           label={editedSession ? 'Save changes' : 'Create session'}
           isBusy={isSaving}
-          onPress={handleSubmit(submitValues)}
+          onPress={submitForm}
         />
       </Footer>
     </>

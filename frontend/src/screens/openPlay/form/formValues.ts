@@ -2,8 +2,8 @@ import { type Instant, sessionDetailsSchema, sessionWeekCountSchema, type User }
 import { addDays } from 'date-fns/addDays';
 import { z } from 'zod';
 
+import { getLevelRangeAround } from '../../../components/openPlay/LevelRangeSteppers';
 import { openPlayErrorMessages } from '../../../utils/errorMessages/openPlay';
-import { getLevelRangeAround } from '../LevelRangeSteppers';
 
 const DEFAULT_START_HOUR = 18;
 const DEFAULT_SLOT_COUNT = 4;

@@ -1,9 +1,9 @@
 import { MAX_RATING, MIN_RATING, type SessionLevelRange } from '@crosscourt/domain';
 import type { ReactElement } from 'react';
 
-import { ListCard } from '../../components/ListCard';
-import { getLevelName } from '../../components/ratings/levelDescriptions';
-import { StepperRow } from '../../components/StepperRow';
+import { ListCard } from '../ListCard';
+import { getLevelName } from '../ratings/levelDescriptions';
+import { StepperRow } from '../StepperRow';
 
 const LEVEL_STEP = 0.5;
 

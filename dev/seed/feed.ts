@@ -1,8 +1,9 @@
 import { type AppLink, MINUTE_MS } from '@crosscourt/domain';
 
-import { DEMO_GROUP_ID, type DemoPlayerId } from './demoClub';
+import { DEMO_GROUP_ID, DEMO_PLAYER_IDS, type DemoPlayerId } from './demoClub';
 import { createConfirmedMatchSteps } from './matchSteps';
-import { createCommandStep, getDayTime, getHoursAgo, type SeedStep } from './steps';
+import { createCommandStep, getDayTime, getHoursAgo, runCommandAs, type SeedStep } from './steps';
+import type { ServerContext } from '../../backend/src/core/context';
 
 const COMMENT_INTERVAL_MS = 25 * MINUTE_MS;
 
@@ -117,6 +118,22 @@ function createPostSteps(post: DemoPost): SeedStep[] {
   ];
 }
 
+/** System posts have generated ids, so this step looks up the latest ones. */
+async function reactToSystemPosts(context: ServerContext): Promise<void> {
+  const latestPosts = await context.collections.posts
+    .where('groupId', '==', DEMO_GROUP_ID)
+    .orderBy('createdAt', 'desc')
+    .limit(10)
+    .get();
+  const systemPosts = latestPosts.docs.filter((snapshot) => snapshot.data().event !== null);
+
+  for (const [index, { id: postId }] of systemPosts.entries()) {
+    for (const userId of DEMO_PLAYER_IDS.slice(index + 1, 7)) {
+      await runCommandAs(context, userId, 'setPostReaction', { postId, hasReacted: true });
+    }
+  }
+}
+
 export function createFeedSteps(): SeedStep[] {
   return [
     ...createConfirmedMatchSteps({
@@ -127,5 +144,6 @@ export function createFeedSteps(): SeedStep[] {
       score: '4-6 7-5 6-7 6-3 12-10',
     }),
     ...DEMO_POSTS.flatMap(createPostSteps),
+    { time: getHoursAgo(0.5), run: reactToSystemPosts },
   ];
 }

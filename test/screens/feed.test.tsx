@@ -13,14 +13,15 @@ function launchFeed(player, groupId) {
   return launchApp({ player, link: { type: 'group', id: groupId } });
 }
 
-it('posts with a pasted link and an attached ladder', async () => {
+it('posts with a pasted link, an attached ladder and an attached match', async () => {
   const { sofia, maya, diego, groupId } = await createFeedClub();
   const ladderId = await createLadder(sofia, groupId, [diego]);
+  const activityId = await playMatch(diego, maya);
   await launchFeed(maya, groupId);
 
   await pressElement('New post');
   await typeText('Your post', `Who can beat him? ${LINK_BASE_URL}/profile/${diego.id}`);
-  await pressElement('Attach a ladder', 'Club ladder', 'Post');
+  await pressElement('Attach a ladder', 'Club ladder', 'Attach a match', 'Diego beat Maya', 'Post');
   await findElement('Posted');
 
   expect(await readCollection('posts', { authorId: maya.id })).toMatchObject([
@@ -29,6 +30,7 @@ it('posts with a pasted link and an attached ladder', async () => {
       links: [
         { type: 'profile', id: diego.id },
         { type: 'ladder', id: ladderId },
+        { type: 'match', id: activityId },
       ],
     },
   ]);
@@ -107,6 +109,17 @@ it('lets an organiser pin and then delete a member’s post', async () => {
   expect(await findElement('No posts yet')).toBeOnTheScreen();
 });
 
+it('opens the report form for another player’s comment', async () => {
+  const { maya, diego, groupId } = await createFeedClub();
+  const postId = await createPost(maya, groupId);
+  await createComment(diego, postId);
+  await launchApp({ player: maya, link: { type: 'post', id: postId } });
+
+  await pressElement('Comment options', 'Report comment');
+
+  expect(await findElement('Send report')).toBeOnTheScreen();
+});
+
 it('shows who moved where as soon as a ladder result is confirmed', async () => {
   const { sofia, maya, diego, groupId } = await createFeedClub();
   const ladderId = await createLadder(sofia, groupId, [sofia, maya, diego]);
@@ -150,6 +163,17 @@ it('hides a blocked player on Home, in comments and in the feed', async () => {
   await findElement('New post');
   await findElement('Club night');
   expect(hasElement('Blocked post')).toBe(false);
+});
+
+it('reads past whole pages of a blocked player’s posts', async () => {
+  const { sofia, maya, diego, groupId } = await createFeedClub();
+  await createPost(sofia, groupId, { text: 'Club night' });
+  for (let index = 0; index < 10; index++) await createPost(diego, groupId);
+  await maya.runCommand('blockPlayer', { userId: diego.id });
+
+  await launchFeed(maya, groupId);
+
+  expect(await findElement('Club night')).toBeOnTheScreen();
 });
 
 it('shows the latest post of each of 15 groups on Home', async () => {

@@ -91,7 +91,7 @@ describe('sharing a match', () => {
     const activityId = await playMatch(maya, diego);
     await launchShareCard(maya, activityId);
 
-    await pressElement('Share to a group or chat', 'Send in a message', 'Send to Diego Ramos');
+    await pressElement('Send or post', 'Send in a message', 'Send to Diego Ramos');
     await findElement('Sent');
 
     const threadId = getDirectThreadId(maya.id, diego.id);
@@ -105,7 +105,7 @@ describe('sharing a match', () => {
     const activityId = await playMatch(maya, diego);
     await launchShareCard(maya, activityId);
 
-    await pressElement('Share to a group or chat', 'Post to a group', 'Test Club', 'Post');
+    await pressElement('Send or post', 'Post to a group', 'Test Club', 'Post');
     await findElement('Posted');
 
     expect(await readCollection('posts', { groupId })).toMatchObject([
@@ -118,7 +118,7 @@ describe('sharing a match', () => {
     const activityId = await playMatch(maya, diego);
     const sharing = await launchShareCard(maya, activityId);
 
-    await pressElement('Share to a group or chat', 'Share to another app');
+    await pressElement('Send or post', 'Share to another app');
 
     expect(sharing.shareText).toHaveBeenCalledWith(
       `Tennis match on Crosscourt\nhttps://crosscourt.test/link/match/${activityId}`,

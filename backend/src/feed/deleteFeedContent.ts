@@ -1,6 +1,6 @@
+import { applyReaction } from '@crosscourt/domain';
 import type { Query } from 'firebase-admin/firestore';
 
-import { applyReaction } from '@crosscourt/domain';
 import { removeComment, removePost } from './postStore';
 import { runTransaction, type ServerContext, type TransactionContext } from '../core/context';
 import { queryDocuments } from '../core/documents';

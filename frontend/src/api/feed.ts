@@ -1,4 +1,4 @@
-import type { Post, PostComment } from '@crosscourt/domain';
+import type { MatchActivity, Post, PostComment } from '@crosscourt/domain';
 
 import type { DocumentSpec, ListSpec } from './querySpecs';
 
@@ -36,6 +36,20 @@ export function getCommentsSpec({ id: postId, groupId }: Post): ListSpec<PostCom
       ['postId', '==', postId],
     ],
     order: [['createdAt', 'desc']],
+    limit: 20,
+  };
+}
+
+/** Lists confirmed matches only, because other players cannot open any other activity. */
+export function getAttachableMatchesSpec(userId: string): ListSpec<MatchActivity> {
+  return {
+    path: 'activities',
+    filters: [
+      ['participantIds', 'array-contains', userId],
+      ['type', '==', 'match'],
+      ['status', '==', 'confirmed'],
+    ],
+    order: [['start', 'desc']],
     limit: 20,
   };
 }

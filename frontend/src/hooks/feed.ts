@@ -6,7 +6,7 @@ import {
   type PostComment,
   sortByKey,
 } from '@crosscourt/domain';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { type Outbox, useFeedOutbox } from './feedOutbox';
 import { useGroupRole, useOwnMemberships } from './groups';
@@ -49,6 +49,15 @@ export function useGroupPosts(groupId: string, unsentPosts: Post[]): ListState<P
   const { blockedIds } = useConnections();
   const query = useLiveList(getGroupPostsSpec(groupId));
   const { data: pinnedPosts = [] } = useLiveList(getPinnedPostSpec(groupId));
+
+  // A page of hidden posts adds no rows, so the list would never ask for the page after it.
+  const oldestPost = query.data?.at(-1);
+  const isOldestHidden = oldestPost !== undefined && isAuthorBlocked(oldestPost, blockedIds);
+  const { loadMore } = query;
+  useEffect(() => {
+    if (isOldestHidden) loadMore();
+  }, [isOldestHidden, loadMore]);
+
   if (query.data === undefined) return query;
 
   const otherPosts = [...unsentPosts, ...query.data].filter(({ id }) => id !== pinnedPosts[0]?.id);

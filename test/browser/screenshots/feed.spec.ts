@@ -19,10 +19,16 @@ test('group feed', async ({ page }) => {
   await captureScreen(page, 'feed-home', /Mill Park Pickle/);
   await page.goto('/group/riverside');
   await captureScreen(page, 'feed', 'Pinned announcement');
+  await scrollFeedTo(page, 'Entries opened for Riverside Open.');
+  await captureScreen(page, 'feed-tournament', 'Entries opened for Riverside Open.');
   await scrollFeedTo(page, /^Best tennis/);
   await captureScreen(page, 'feed-match', /^Best tennis/);
   await scrollFeedTo(page, /^▲ \d$/);
   await captureScreen(page, 'feed-ranking', 'Ranking updated');
+  await scrollFeedTo(page, /^Ravi talked/);
+  await captureScreen(page, 'feed-five-sets', /^Ravi talked/);
+  await scrollFeedTo(page, 'Tournament won');
+  await captureScreen(page, 'feed-champion', 'Tournament won');
 });
 
 test('a post and its comments', async ({ page }) => {
@@ -97,11 +103,11 @@ test('share card', async ({ page }) => {
     height: 1350,
   });
 
-  await pressElement(page, 'Share to a group or chat');
+  await pressElement(page, 'Send or post');
   await captureScreen(page, 'share-sheet', 'Send in a message');
   await pressElement(page, 'Send in a message');
   await captureScreen(page, 'share-recipients', 'Diego Ramos');
-  await pressElement(page, 'Close', 'Share to a group or chat', 'Post to a group');
+  await pressElement(page, 'Close', 'Send or post', 'Post to a group');
   await captureScreen(page, 'share-groups', 'Riverside Racket Club');
 });
 

@@ -1,29 +1,18 @@
 import type { ReactElement } from 'react';
 
 import { Icon } from '../Icon';
-import { ActionSheet, type SheetAction } from '../sheets/ActionSheet';
 import { useShowSheet } from '../sheets/SheetHost';
 import { Touchable } from '../Touchable';
 
 /** Extends the icon to a 44-point target. */
 const HIT_SLOP = 12;
 
-/** A quiet button in the corner of a post or comment, which opens a menu named `title`. */
-export function MenuButton({
-  title,
-  actions,
-}: {
-  title: string;
-  actions: (SheetAction | false)[];
-}): ReactElement {
+/** The button in the corner of a post or comment that opens `sheet`. */
+export function MenuButton({ label, sheet }: { label: string; sheet: ReactElement }): ReactElement {
   const showSheet = useShowSheet();
 
   return (
-    <Touchable
-      aria-label={title}
-      hitSlop={HIT_SLOP}
-      onPress={() => showSheet(<ActionSheet title={title} actions={actions} />)}
-    >
+    <Touchable aria-label={label} hitSlop={HIT_SLOP} onPress={() => showSheet(sheet)}>
       <Icon name="ellipsis-horizontal" color="textMuted" />
     </Touchable>
   );

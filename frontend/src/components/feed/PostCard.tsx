@@ -2,9 +2,10 @@ import type { AppLink, Post } from '@crosscourt/domain';
 import type { ReactElement } from 'react';
 
 import { DeliveryStatus } from './DeliveryStatus';
+import { MenuButton } from './MenuButton';
 import { PostActions } from './PostActions';
 import { PostBody } from './PostBody';
-import { PostMenuButton } from './PostMenuButton';
+import { PostMenuSheet } from './PostMenuSheet';
 import { PostSource } from './PostSource';
 import type { Delivery } from '../../hooks/feedOutbox';
 import { useNow } from '../../hooks/useNow';
@@ -62,7 +63,7 @@ export function PostCard({ post, delivery, isExpanded = false, onOpen }: PostCar
       )}
       <Row>
         <PostHeader post={post} />
-        {!delivery && <PostMenuButton post={post} />}
+        {!delivery && <MenuButton label="Post options" sheet={<PostMenuSheet post={post} />} />}
       </Row>
       <PostBody post={post} isExpanded={isExpanded || Boolean(delivery)} onExpand={onOpen} />
       {delivery ? <DeliveryStatus {...delivery} /> : <PostActions post={post} onPressComments={onOpen} />}

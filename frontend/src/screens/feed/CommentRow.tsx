@@ -8,6 +8,7 @@ import { MenuButton } from '../../components/feed/MenuButton';
 import { useModerationActions } from '../../components/feed/useModerationActions';
 import { Column, Row } from '../../components/Layout';
 import { PlayerAvatar } from '../../components/players/Avatar';
+import { ActionSheet } from '../../components/sheets/ActionSheet';
 import { Touchable } from '../../components/Touchable';
 import type { Delivery } from '../../hooks/feedOutbox';
 import { useCommand } from '../../hooks/useCommand';
@@ -16,6 +17,14 @@ import { usePlayerName } from '../../hooks/users';
 import { useOpenLink } from '../../navigation/useOpenLink';
 import { formatTimeAgo } from '../../utils/formatDates';
 
+function CommentMenuSheet({ comment }: { comment: PostComment }): ReactElement {
+  const deleteComment = useCommand('deleteComment', { successMessage: 'Comment deleted' });
+  const actions = useModerationActions('comment', comment, () =>
+    deleteComment.mutateAsync({ commentId: comment.id }),
+  );
+  return <ActionSheet title="Comment options" actions={actions} />;
+}
+
 export function CommentRow({
   comment,
   delivery,
@@ -23,12 +32,10 @@ export function CommentRow({
   comment: PostComment;
   delivery: Delivery | null;
 }): ReactElement {
-  const { id: commentId, authorId, text, createdAt } = comment;
+  const { authorId, text, createdAt } = comment;
   const openLink = useOpenLink();
   const now = useNow();
   const authorName = usePlayerName(authorId);
-  const deleteComment = useCommand('deleteComment', { successMessage: 'Comment deleted' });
-  const actions = useModerationActions('comment', comment, () => deleteComment.mutateAsync({ commentId }));
 
   return (
     <Row align="flex-start" style={{ padding: 14 }}>
@@ -49,7 +56,7 @@ export function CommentRow({
               {formatTimeAgo(createdAt, now)}
             </AppText>
           </Row>
-          {!delivery && <MenuButton title="Comment options" actions={actions} />}
+          {!delivery && <MenuButton label="Comment options" sheet={<CommentMenuSheet comment={comment} />} />}
         </Row>
         <LinkedText selectable text={text} />
         {delivery && <DeliveryStatus {...delivery} />}

@@ -5,8 +5,11 @@ import { type ReactElement, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 
 import { AttachmentsField } from './AttachmentsField';
+import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { Column, Row } from '../../components/Layout';
 import { ListCard } from '../../components/ListCard';
+import { PlayerAvatar } from '../../components/players/Avatar';
 import { Footer } from '../../components/screen/Footer';
 import { Screen } from '../../components/screen/Screen';
 import { ScreenHeader } from '../../components/screen/ScreenHeader';
@@ -15,6 +18,7 @@ import { useDiscardGuard } from '../../components/sheets/useDiscardGuard';
 import { SwitchRow } from '../../components/SwitchRow';
 import { TextField } from '../../components/TextField';
 import { useServices } from '../../context/ServicesContext';
+import { useViewer } from '../../context/ViewerContext';
 import { useFeedActor, usePostOutbox } from '../../hooks/feed';
 import { useGroup } from '../../hooks/groups';
 import type { RootScreenProps } from '../../navigation/routes';
@@ -22,6 +26,7 @@ import type { RootScreenProps } from '../../navigation/routes';
 export function PostComposerScreen({ route, navigation }: RootScreenProps<'PostComposer'>): ReactElement {
   const { groupId, link } = route.params;
   const { linkBaseUrl } = useServices();
+  const viewer = useViewer();
   const group = useGroup(groupId).data;
   const author = useFeedActor(groupId);
   const outbox = usePostOutbox(groupId);
@@ -62,6 +67,17 @@ export function PostComposerScreen({ route, navigation }: RootScreenProps<'PostC
     <Screen>
       <ScreenHeader isModal title="New post" subtitle={group?.name} />
       <ScrollContent>
+        <Row>
+          <PlayerAvatar userId={viewer.id} />
+          <Column gap={1} isFlexible>
+            <AppText variant="bodyStrong" numberOfLines={1}>
+              {viewer.name}
+            </AppText>
+            <AppText variant="caption" color="textMuted">
+              Only members will see this
+            </AppText>
+          </Column>
+        </Row>
         <TextField
           isLabelHidden
           multiline
@@ -71,7 +87,7 @@ export function PostComposerScreen({ route, navigation }: RootScreenProps<'PostC
           value={textField.value}
           onChangeText={changeText}
           error={formState.errors.text?.message}
-          style={{ minHeight: 140 }}
+          style={{ minHeight: 120 }}
         />
         <AttachmentsField groupId={groupId} links={linksField.value} onChange={linksField.onChange} />
         {author.role === 'admin' && (

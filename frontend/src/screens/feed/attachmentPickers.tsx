@@ -3,17 +3,15 @@ import {
   getGuests,
   getOppositeSide,
   getTeam,
-  isMatchActivity,
-  type MatchActivity,
   MATCH_FORMAT_NAMES,
+  type MatchActivity,
   type MatchFormat,
   type Sport,
   SPORT_NAMES,
 } from '@crosscourt/domain';
 import type { ReactElement } from 'react';
 
-import { getRecentActivitiesSpec } from '../../api/activities';
-import { useGroupLadders } from '../../hooks/ladders';
+import { getAttachableMatchesSpec } from '../../api/feed';
 import { getGroupTournamentsSpec } from '../../api/tournaments';
 import { SportIcon } from '../../components/artwork/SportIcon';
 import { ListRow } from '../../components/ListRow';
@@ -21,7 +19,7 @@ import { ListSheet } from '../../components/sheets/ListSheet';
 import { useCloseSheet } from '../../components/sheets/SheetHost';
 import { EmptyState } from '../../components/states/EmptyState';
 import { useUserId } from '../../context/AccountContext';
-import { FORM_HISTORY_LENGTH } from '../../hooks/activities';
+import { useGroupLadders } from '../../hooks/ladders';
 import { type ListState, useLiveList } from '../../hooks/useLiveQuery';
 import { useTeamName } from '../../hooks/users';
 import { formatDate } from '../../utils/formatDates';
@@ -138,17 +136,13 @@ export function TournamentPickerSheet(props: AttachmentPickerProps): ReactElemen
   );
 }
 
-/** Lists confirmed matches only, because other members cannot open any other activity. */
 export function MatchPickerSheet(props: AttachmentPickerProps): ReactElement {
-  const activitiesQuery = useLiveList(getRecentActivitiesSpec(useUserId(), FORM_HISTORY_LENGTH));
-  const matches = activitiesQuery.data
-    ?.filter(isMatchActivity)
-    .filter(({ status }) => status === 'confirmed');
+  const matchesQuery = useLiveList(getAttachableMatchesSpec(useUserId()));
 
   return (
     <TargetListSheet
       {...props}
-      query={{ ...activitiesQuery, data: matches }}
+      query={matchesQuery}
       renderRow={(activity, onPress) => <MatchRow activity={activity} onPress={onPress} />}
       emptyMessage="Your matches will be listed here once their scores are confirmed."
     />

@@ -1,4 +1,5 @@
 import {
+  formatScore,
   getGuests,
   getOppositeSide,
   getShareCardHeadline,
@@ -6,7 +7,6 @@ import {
   type MatchActivity,
   type MatchResult,
   orientSets,
-  formatScore,
   type Side,
   SPORT_NAMES,
   truncateText,
@@ -27,6 +27,7 @@ import { SPORT_COLORS } from '../../theme/colors';
 import { joinDetails } from '../../utils/joinDetails';
 
 const MAX_COMPETITION_NAME_LENGTH = 36;
+const MAX_REGULAR_NAME_LENGTH = 16;
 
 /** The card is an image, so its text ignores the phone's text size. */
 function CardText(textProps: AppTextProps): ReactElement {
@@ -44,6 +45,7 @@ function TeamResult({
 }): ReactElement {
   const { colors } = useTheme();
   const names = [...useUsers(getTeam(match, side)).map(getPlayerName), ...getGuests(match, side)];
+  const hasLongName = names.some((name) => name.length > MAX_REGULAR_NAME_LENGTH);
   const isWinner = match.winner === side;
 
   return (
@@ -55,7 +57,11 @@ function TeamResult({
       <Row style={styles.team}>
         <Column gap={0} isFlexible>
           {names.map((name, index) => (
-            <CardText key={index} numberOfLines={names.length === 1 ? 3 : 1} style={styles.playerName}>
+            <CardText
+              key={index}
+              numberOfLines={names.length === 1 ? 3 : 2}
+              style={hasLongName ? styles.longPlayerName : styles.playerName}
+            >
               {name}
             </CardText>
           ))}
@@ -66,7 +72,7 @@ function TeamResult({
               key={setIndex}
               align="right"
               color={a > b ? 'accent' : 'onFill'}
-              style={[styles.setScore, { opacity: a > b ? 1 : 0.78 }]}
+              style={[styles.setScores[setIndex], { opacity: a > b ? 1 : 0.78 }]}
             >
               {a}
             </CardText>
@@ -103,7 +109,7 @@ export function MatchShareCard({
   const { sport, start, competitionName, match } = activity;
   const { colors } = useTheme();
   const scale = width / SHARE_CARD_DESIGN_WIDTH;
-  const styles = createShareCardStyles(scale, match.sets.length);
+  const styles = createShareCardStyles(scale, match.sets);
   const [firstLine, secondLine] = getShareCardHeadline(match, side);
 
   return (

@@ -14,7 +14,8 @@ import { useWindowDimensions, View } from 'react-native';
 import { MatchShareCard } from './MatchShareCard';
 import { SHARE_IMAGE_SIZE } from './shareCardStyles';
 import { Button } from '../../components/Button';
-import { Column } from '../../components/Layout';
+import { FieldError } from '../../components/FieldError';
+import { Row } from '../../components/Layout';
 import { LinkTargetBoundary } from '../../components/links/LinkTargetBoundary';
 import { ShareSheet } from '../../components/links/ShareSheet';
 import { ListCard } from '../../components/ListCard';
@@ -29,6 +30,7 @@ import { SwitchRow } from '../../components/SwitchRow';
 import { useUserId } from '../../context/AccountContext';
 import { useServices } from '../../context/ServicesContext';
 import { useActivity } from '../../hooks/activities';
+import { useIsOnline } from '../../hooks/useNetwork';
 import { useUsers } from '../../hooks/users';
 import type { RootScreenProps } from '../../navigation/routes';
 import { RADII, SPACING } from '../../theme/layout';
@@ -41,6 +43,7 @@ function ShareCardPreview({ activity }: { activity: MatchActivity }): ReactEleme
   const { sharing } = useServices();
   const showSheet = useShowSheet();
   const userId = useUserId();
+  const isOnline = useIsOnline();
   const windowWidth = useWindowDimensions().width;
   const hasLoadedNames = !useUsers(getPlayerIds(match)).includes(undefined);
   const cardRef = useRef<View>(null);
@@ -58,43 +61,48 @@ function ShareCardPreview({ activity }: { activity: MatchActivity }): ReactEleme
   return (
     <>
       <ScrollContent>
-        <Column justify="center" style={{ flexGrow: 1 }}>
-          <View style={{ alignSelf: 'center', borderRadius: RADII.hero, overflow: 'hidden' }}>
-            <MatchShareCard
-              ref={cardRef}
-              activity={activity}
-              side={getPlayerSide(match, userId) ?? match.winner}
-              ratingDifference={hasRatingMoved && isRatingShown ? ratingDifference : null}
-              width={Math.min(windowWidth - 2 * SPACING.gutter, MAX_CARD_WIDTH)}
+        <View style={{ alignSelf: 'center', borderRadius: RADII.hero, overflow: 'hidden' }}>
+          <MatchShareCard
+            ref={cardRef}
+            activity={activity}
+            side={getPlayerSide(match, userId) ?? match.winner}
+            ratingDifference={hasRatingMoved && isRatingShown ? ratingDifference : null}
+            width={Math.min(windowWidth - 2 * SPACING.gutter, MAX_CARD_WIDTH)}
+          />
+        </View>
+        {hasRatingMoved && (
+          <ListCard>
+            <SwitchRow
+              icon="trending-up"
+              title="Show my rating change"
+              isOn={isRatingShown}
+              onChange={setIsRatingShown}
             />
-          </View>
-          {hasRatingMoved && (
-            <ListCard>
-              <SwitchRow
-                icon="trending-up"
-                title="Show my rating change"
-                isOn={isRatingShown}
-                onChange={setIsRatingShown}
-              />
-            </ListCard>
-          )}
-        </Column>
+          </ListCard>
+        )}
       </ScrollContent>
       <Footer>
-        <Button
-          label="Share image"
-          icon="share-outline"
-          isDisabled={!hasLoadedNames}
-          isBusy={shareImage.isPending}
-          onPress={() => cardRef.current && shareImage.mutate(cardRef.current)}
-        />
-        <Button
-          label="Share to a group or chat"
-          variant="secondary"
-          onPress={() =>
-            showSheet(<ShareSheet link={{ type: 'match', id }} title={`${SPORT_NAMES[sport]} match`} />)
-          }
-        />
+        {!hasLoadedNames && !isOnline && (
+          <FieldError message="The players’ names will load when you’re back online." />
+        )}
+        <Row gap={10}>
+          <Button
+            isFlexible
+            label="Send or post"
+            variant="secondary"
+            onPress={() =>
+              showSheet(<ShareSheet link={{ type: 'match', id }} title={`${SPORT_NAMES[sport]} match`} />)
+            }
+          />
+          <Button
+            isFlexible
+            label="Share image"
+            icon="share-outline"
+            isDisabled={!hasLoadedNames}
+            isBusy={shareImage.isPending}
+            onPress={() => cardRef.current && shareImage.mutate(cardRef.current)}
+          />
+        </Row>
       </Footer>
     </>
   );

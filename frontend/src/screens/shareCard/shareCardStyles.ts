@@ -1,3 +1,4 @@
+import { calculateSum, type SetScore } from '@crosscourt/domain';
 import type { TextStyle } from 'react-native';
 
 import { FONTS } from '../../theme/typography';
@@ -9,7 +10,10 @@ export const SHARE_IMAGE_SIZE = { width: 1080, height: 1350 };
 export const SHARE_CARD_DESIGN_WIDTH = 360;
 
 const DESIGN_HEIGHT = (SHARE_CARD_DESIGN_WIDTH * SHARE_IMAGE_SIZE.height) / SHARE_IMAGE_SIZE.width;
-const MAX_LARGE_SET_COUNT = 3;
+const MAX_SCORE_FONT_SIZE = 48;
+const MAX_SCORE_WIDTH = 156;
+const DIGIT_WIDTH_EM = 0.48;
+const SET_GAP_EM = 0.42;
 
 type StyleName =
   | 'card'
@@ -18,16 +22,20 @@ type StyleName =
   | 'headline'
   | 'team'
   | 'playerName'
-  | 'setScore'
+  | 'longPlayerName'
   | 'footer'
   | 'brand'
   | 'tag'
   | 'tagLabel';
 
-export type ShareCardStyles = Record<StyleName, TextStyle>;
+export interface ShareCardStyles extends Record<StyleName, TextStyle> {
+  /** One style for each set. */
+  setScores: TextStyle[];
+}
 
-export function createShareCardStyles(scale: number, setCount: number): ShareCardStyles {
-  const hasLargeScores = setCount <= MAX_LARGE_SET_COUNT;
+export function createShareCardStyles(scale: number, sets: SetScore[]): ShareCardStyles {
+  const setWidthsEm = sets.map(({ a, b }) => String(Math.max(a, b)).length * DIGIT_WIDTH_EM + SET_GAP_EM);
+  const scoreFontSize = Math.min(MAX_SCORE_FONT_SIZE, MAX_SCORE_WIDTH / calculateSum(setWidthsEm));
 
   function createFont(fontFamily: string, fontSize: number, lineHeight: number): TextStyle {
     return { fontFamily, fontSize: fontSize * scale, lineHeight: lineHeight * scale };
@@ -46,9 +54,11 @@ export function createShareCardStyles(scale: number, setCount: number): ShareCar
     headline: { ...createFont(FONTS.figure, 66, 80), marginVertical: -7 * scale, textTransform: 'uppercase' },
     team: { height: 76 * scale, gap: 8 * scale },
     playerName: createFont(FONTS.semiBold, 16, 22),
-    setScore: hasLargeScores
-      ? { ...createFont(FONTS.figure, 48, 58), width: 48 * scale }
-      : { ...createFont(FONTS.figure, 32, 40), width: 33 * scale },
+    longPlayerName: createFont(FONTS.semiBold, 13, 17),
+    setScores: setWidthsEm.map((widthEm) => ({
+      ...createFont(FONTS.figure, scoreFontSize, scoreFontSize * 1.2),
+      width: widthEm * scoreFontSize * scale,
+    })),
     footer: { marginTop: 12 * scale, gap: 8 * scale },
     brand: createFont(FONTS.extraBold, 17, 22),
     tag: { paddingHorizontal: 9 * scale, paddingVertical: 4 * scale, borderRadius: 9 * scale },

@@ -1,14 +1,14 @@
 import type { Post } from '@crosscourt/domain';
 import type { ReactElement } from 'react';
 
-import { MenuButton } from './MenuButton';
 import { useModerationActions } from './useModerationActions';
 import { useGroupRole } from '../../hooks/groups';
 import { useCommand } from '../../hooks/useCommand';
 import { ShareSheet } from '../links/ShareSheet';
+import { ActionSheet } from '../sheets/ActionSheet';
 import { useShowSheet } from '../sheets/SheetHost';
 
-export function PostMenuButton({ post }: { post: Post }): ReactElement {
+export function PostMenuSheet({ post }: { post: Post }): ReactElement {
   const { id: postId, isPinned } = post;
   const showSheet = useShowSheet();
   const isAdmin = useGroupRole(post.groupId) === 'admin';
@@ -18,7 +18,7 @@ export function PostMenuButton({ post }: { post: Post }): ReactElement {
   const moderationActions = useModerationActions('post', post, () => deletePost.mutateAsync({ postId }));
 
   return (
-    <MenuButton
+    <ActionSheet
       title="Post options"
       actions={[
         isAdmin &&

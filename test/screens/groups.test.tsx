@@ -2,7 +2,7 @@ import { formatInviteCode } from '@crosscourt/domain';
 import { screen } from '@testing-library/react-native';
 import QRCode from 'react-native-qrcode-svg';
 
-import { findElement, pressElement, typeText } from '../support/app/interactions';
+import { findElement, hasElement, pressElement, typeText } from '../support/app/interactions';
 import { launchApp } from '../support/app/launchApp';
 import { createClub, createUniqueWord, readContactStatuses, readRole } from '../support/groups';
 import { connectPlayers, createPlayer, readCollection } from '../support/server';
@@ -65,6 +65,38 @@ describe('groups', () => {
     const expectedUrl = `https://crosscourt.test/link/invite/${code}`;
     expect(screen.UNSAFE_getByType(QRCode).props.value).toBe(expectedUrl);
     expect(app.services.sharing.shareText).toHaveBeenCalledWith(expect.stringContaining(expectedUrl));
+  });
+
+  it('shows the new code after an organiser replaces it', async () => {
+    const { admin, groupId } = await createClub();
+    await launchApp({ player: admin, link: { type: 'group', id: groupId } });
+
+    await pressElement('Invite players', 'New code', 'Replace code');
+    await findElement('New code ready');
+
+    const currentCode = await admin.runCommand('getInviteCode', { groupId });
+    expect(await findElement(formatInviteCode(currentCode))).toBeOnTheScreen();
+  });
+
+  it('finds a member by name', async () => {
+    const { admin, groupId } = await createClub();
+    const newMember = await createPlayer(createUniqueWord());
+    await newMember.runCommand('joinGroup', { groupId });
+    await openMembersTab(admin, groupId);
+
+    await typeText('Search members', newMember.name);
+
+    await findElement(newMember.name);
+    expect(hasElement('Maya Chen')).toBe(false);
+  });
+
+  it('closes an invite-only group to a member who is removed while viewing it', async () => {
+    const { admin, member, groupId } = await createClub({ isListed: false });
+    await openMembersTab(member, groupId);
+
+    await admin.runCommand('removeGroupMember', { groupId, userId: member.id });
+
+    expect(await findElement('Members only')).toBeOnTheScreen();
   });
 
   it('allows a removed member back', async () => {

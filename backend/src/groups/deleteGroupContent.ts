@@ -1,21 +1,6 @@
-import type { Firestore, Query } from 'firebase-admin/firestore';
-
 import { runTransaction, type ServerContext } from '../core/context';
+import { deleteDocuments } from '../core/documents';
 import { deleteInvite } from '../invites/inviteStore';
-
-const BATCH_SIZE = 200;
-
-export async function deleteQueryResults(firestore: Firestore, query: Query<unknown>): Promise<void> {
-  let deletedCount: number;
-
-  do {
-    const page = await query.select().limit(BATCH_SIZE).get();
-    const batch = firestore.batch();
-    page.docs.forEach((snapshot) => batch.delete(snapshot.ref));
-    await batch.commit();
-    deletedCount = page.size;
-  } while (deletedCount === BATCH_SIZE);
-}
 
 /** Deletes everything that belongs to the deleted group `groupId`. Matches stay with their players. */
 export async function deleteGroupContent(context: ServerContext, groupId: string): Promise<void> {
@@ -26,7 +11,11 @@ export async function deleteGroupContent(context: ServerContext, groupId: string
   );
   // Posts go last, because a deadline can add one for as long as a challenge exists.
   for (const collection of [challenges, ladders, tournaments, comments, posts]) {
-    await deleteQueryResults(context.firestore, collection.where('groupId', '==', groupId));
+    const { docs } = await collection.where('groupId', '==', groupId).select().get();
+    await deleteDocuments(
+      context.firestore,
+      docs.map(({ ref }) => ref),
+    );
   }
   await context.firestore.recursiveDelete(groups.doc(groupId));
 }

@@ -1,11 +1,10 @@
 import type { Membership } from '@crosscourt/domain';
 
-import { deleteQueryResults } from './deleteGroupContent';
 import { completeDeparture } from './departures';
 import { getGroupDepartures, REMOVED_MEMBERS_COLLECTION_NAME } from './groupStore';
 import { resignMembership } from './leaveGroup';
 import { runTransaction, type ServerContext, type TransactionContext } from '../core/context';
-import { queryDocuments } from '../core/documents';
+import { deleteDocuments, queryDocuments } from '../core/documents';
 
 /** Returns the user id of the other member with the earliest `joinedAt`, or null if there is none. */
 async function findSuccessorId(
@@ -34,8 +33,12 @@ export async function leaveAllGroups(serverContext: ServerContext, userId: strin
   const departures = await getGroupDepartures(serverContext).where('userId', '==', userId).get();
   for (const departure of departures.docs) await completeDeparture(serverContext, departure.id);
 
-  await deleteQueryResults(
+  const removals = await firestore
+    .collectionGroup(REMOVED_MEMBERS_COLLECTION_NAME)
+    .where('id', '==', userId)
+    .get();
+  await deleteDocuments(
     firestore,
-    firestore.collectionGroup(REMOVED_MEMBERS_COLLECTION_NAME).where('id', '==', userId),
+    removals.docs.map(({ ref }) => ref),
   );
 }

@@ -1,6 +1,7 @@
+import { randomInt } from 'node:crypto';
+
 import { generateInviteCode } from '@crosscourt/domain';
 import type { CollectionReference, DocumentReference } from 'firebase-admin/firestore';
-import { randomInt } from 'node:crypto';
 
 import { getCollection } from '../core/collections';
 import type { ServerContext, TransactionContext } from '../core/context';

@@ -4,9 +4,10 @@ import { useEffect } from 'react';
 import { usePlayerSearch } from './players';
 import { type ListState, useLiveList, useLiveLists } from './useLiveQuery';
 import { getGroupMembersSpec, getMembershipsAmongSpec } from '../api/groups';
+import { MAX_IN_FILTER_LENGTH } from '../api/querySpecs';
 
-/** Firestore's limit on the values of an `in` filter. */
-const MAX_IN_FILTER_LENGTH = 30;
+/** A search that has found no member among this many matching players stops reading further pages. */
+const MAX_SCANNED_PLAYER_COUNT = 320;
 
 /** Returns a group's memberships: all of them in pages, or those of the players matching `searchText`. */
 export function useGroupMemberships(groupId: string, searchText: string): ListState<Membership> {
@@ -22,7 +23,10 @@ export function useGroupMemberships(groupId: string, searchText: string): ListSt
     ),
   );
 
-  const needsNextPage = foundMembersQuery.data?.length === 0 && playersQuery.hasMore;
+  const needsNextPage =
+    foundMembersQuery.data?.length === 0 &&
+    playersQuery.hasMore &&
+    playerIds.length < MAX_SCANNED_PLAYER_COUNT;
   useEffect(() => {
     if (needsNextPage) playersQuery.loadMore();
   });

@@ -19,7 +19,7 @@ import {
 } from '../api/groups';
 import { useUserId } from '../context/AccountContext';
 
-const FIRST_MEMBER_COUNT = 4;
+const FIRST_MEMBER_COUNT = 3;
 
 export function useGroup(groupId: string): QueryState<Group | null> {
   return useLiveDocument(getGroupSpec(groupId));

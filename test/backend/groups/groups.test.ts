@@ -1,5 +1,5 @@
 import { createClub, readRole } from '../../support/groups';
-import { createTestContext, readDocument, readNotificationKinds } from '../../support/server';
+import { createTestContext, readCollection, readDocument, readNotificationKinds } from '../../support/server';
 
 const NEW_FIELDS = { name: 'Ace', sport: 'padel', isListed: false };
 
@@ -113,6 +113,19 @@ describe('roles', () => {
     await member.runCommand('setGroupRole', { groupId, userId: admin.id, role: 'member' });
 
     expect(await readRole(groupId, admin)).toBe('member');
+  });
+
+  it('keeps one admin when both step down at once', async () => {
+    const { admin, member, groupId } = await createClub();
+    await admin.runCommand('setGroupRole', { groupId, userId: member.id, role: 'admin' });
+
+    await Promise.allSettled(
+      [admin, member].map((player) =>
+        player.runCommand('setGroupRole', { groupId, userId: player.id, role: 'member' }),
+      ),
+    );
+
+    expect(await readCollection('memberships', { groupId, role: 'admin' })).toHaveLength(1);
   });
 
   it('refuses to demote the only admin', async () => {

@@ -34,7 +34,7 @@ test('groups tab', async ({ page }) => {
   await captureScreen(page, 'groups-offline', 'You’re offline');
   await setOffline(page, false);
 
-  await pressElement(page, 'New group', 'Create group');
+  await pressElement(page, 'My groups', 'New group', 'Create group');
   await captureScreen(page, 'groups-form-errors', 'Choose who can join.');
 });
 

@@ -6,6 +6,15 @@ import { useContactStatus } from '../../hooks/contacts';
 import { ListCard } from '../ListCard';
 import { ListRow } from '../ListRow';
 
+const STATUS_ROWS = {
+  none: { icon: 'person-add-outline', title: 'Add as a contact', subtitle: 'To log matches together' },
+  incoming: { icon: 'person-add-outline', title: 'Wants to add you', subtitle: 'To log matches together' },
+  outgoing: { icon: 'time-outline', tone: 'warning', title: 'Contact requested' },
+  contact: { icon: 'checkmark', tone: 'success', title: 'In your contacts' },
+} as const;
+
+const STATUS_ACTIONS = { none: 'request', outgoing: 'cancel', contact: 'remove' } as const;
+
 /** On a player's profile: how they are connected to the viewer, and the way to change that. */
 export function ContactActions({ userId }: { userId: string }): ReactElement | null {
   const viewerId = useUserId();
@@ -14,39 +23,15 @@ export function ContactActions({ userId }: { userId: string }): ReactElement | n
 
   return (
     <ListCard>
-      {status === 'none' && (
-        <ListRow
-          icon="person-add-outline"
-          title="Add as a contact"
-          subtitle="To log matches together"
-          control={<ContactButton userId={userId} action="request" />}
-        />
-      )}
-      {status === 'outgoing' && (
-        <ListRow
-          icon="time-outline"
-          tone="warning"
-          title="Contact requested"
-          subtitle="Waiting for an answer"
-          control={<ContactButton userId={userId} action="cancel" />}
-        />
-      )}
-      {status === 'incoming' && (
+      {status === 'incoming' ? (
         <>
-          <ListRow
-            icon="person-add-outline"
-            title="Wants to add you"
-            subtitle="Contacts can log matches together"
-          />
+          <ListRow {...STATUS_ROWS.incoming} />
           <ContactRequestButtons userId={userId} />
         </>
-      )}
-      {status === 'contact' && (
+      ) : (
         <ListRow
-          icon="checkmark"
-          tone="success"
-          title="In your contacts"
-          control={<ContactButton userId={userId} action="remove" />}
+          {...STATUS_ROWS[status]}
+          control={<ContactButton userId={userId} action={STATUS_ACTIONS[status]} />}
         />
       )}
     </ListCard>

@@ -25,7 +25,7 @@ export function GroupPreview({
               icon="podium-outline"
               tone="success"
               title="Climb the ladders"
-              subtitle="Challenge the players above you"
+              subtitle="Challenge your way up"
             />
             <ListRow
               icon="trophy-outline"

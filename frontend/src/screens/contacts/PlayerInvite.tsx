@@ -6,6 +6,8 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { HeroCard } from '../../components/HeroCard';
 import { Column } from '../../components/Layout';
+import { ListCard } from '../../components/ListCard';
+import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { PlayerAvatar } from '../../components/players/Avatar';
 import { formatPlayerRatings } from '../../components/players/PlayerRow';
@@ -57,10 +59,25 @@ export function PlayerInvite({ code, userId }: { code: string; userId: string })
           />
         )}
         {canAccept && (
-          <ScreenIntro
-            title={`Add ${firstName}?`}
-            message="You’ll be in each other’s contacts straight away, and can log matches together. Your e-mail, home area and notes stay private."
-          />
+          <>
+            <ScreenIntro
+              title={`Add ${firstName}?`}
+              message="You’ll be in each other’s contacts straight away."
+            />
+            <ListCard>
+              <ListRow
+                icon="tennisball-outline"
+                title="Log matches together"
+                subtitle="Confirmed scores move your ratings"
+              />
+              <ListRow
+                icon="lock-closed-outline"
+                tone="success"
+                title="The rest stays private"
+                subtitle="Your e-mail, home area and notes"
+              />
+            </ListCard>
+          </>
         )}
       </ScrollContent>
       <Footer>

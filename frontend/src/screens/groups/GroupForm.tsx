@@ -77,7 +77,7 @@ export function GroupForm({ group, onSaved }: GroupFormProps): ReactElement {
           returnKeyType="done"
         />
         <Section label="Sport">
-          <ChipSelect options={GROUP_SPORT_OPTIONS} value={sport} onChange={setSport} />
+          <ChipSelect canWrap options={GROUP_SPORT_OPTIONS} value={sport} onChange={setSport} />
         </Section>
         <Section label="Who can join">
           <ListCard>

@@ -4,7 +4,6 @@ import { ListedGroupList } from './ListedGroupList';
 import { OwnGroupList } from './OwnGroupList';
 import { Button } from '../../components/Button';
 import { buildOptions } from '../../components/Chip';
-import { FloatingButton } from '../../components/FloatingButton';
 import { Screen } from '../../components/screen/Screen';
 import { TabHeader, Toolbar } from '../../components/screen/ScreenHeader';
 import { SegmentedControl } from '../../components/SegmentedControl';
@@ -30,7 +29,6 @@ export function GroupsScreen({ navigation }: TabScreenProps<'Groups'>): ReactEle
         <SegmentedControl options={buildOptions(TAB_LABELS)} value={tab} onChange={setTab} />
       </Toolbar>
       {tab === 'own' ? <OwnGroupList onDiscover={() => setTab('listed')} /> : <ListedGroupList />}
-      <FloatingButton label="New group" onPress={() => navigation.navigate('GroupForm')} />
     </Screen>
   );
 }

@@ -2,8 +2,9 @@ import { formatCount, type Group } from '@crosscourt/domain';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
-import { JoinByCodeCard } from './JoinByCodeCard';
 import { SportIcon } from '../../components/artwork/SportIcon';
+import { Button } from '../../components/Button';
+import { EnterCodeSheet } from '../../components/groups/EnterCodeSheet';
 import { formatGroupSport } from '../../components/groups/GroupHero';
 import { IconSquare } from '../../components/IconSquare';
 import { ListRow } from '../../components/ListRow';
@@ -11,6 +12,7 @@ import { PagedList } from '../../components/screen/PagedList';
 import { Toolbar } from '../../components/screen/ScreenHeader';
 import { SearchField } from '../../components/SearchField';
 import { Section } from '../../components/Section';
+import { useShowSheet } from '../../components/sheets/SheetHost';
 import { EmptyState } from '../../components/states/EmptyState';
 import { Tag } from '../../components/Tag';
 import { useListedGroups, useOwnMemberships } from '../../hooks/groups';
@@ -18,6 +20,7 @@ import { joinDetails } from '../../utils/joinDetails';
 
 export function ListedGroupList(): ReactElement {
   const navigation = useNavigation();
+  const showSheet = useShowSheet();
   const [searchText, setSearchText] = useState('');
   const groupsQuery = useListedGroups(searchText);
   const { data: memberships = [] } = useOwnMemberships();
@@ -43,16 +46,17 @@ export function ListedGroupList(): ReactElement {
       </Toolbar>
       <PagedList
         isGrouped
-        hasFloatingButton
         query={groupsQuery}
-        header={groupsQuery.data?.length === 0 ? <JoinByCodeCard /> : <Section label="Open to everyone" />}
+        header={Boolean(groupsQuery.data?.length) && <Section label="Open to everyone" />}
         renderItem={renderGroup}
         empty={
           <EmptyState
             icon="search"
             title={isSearching ? 'No group by that name' : 'No listed groups yet'}
-            message="Invite-only groups don’t show here. Ask a member for the code, or create your own."
-          />
+            message="Invite-only groups don’t show here. Ask a member for the code."
+          >
+            <Button label="Join with a code" variant="tinted" onPress={() => showSheet(<EnterCodeSheet />)} />
+          </EmptyState>
         }
       />
     </>

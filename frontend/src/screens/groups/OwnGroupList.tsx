@@ -1,100 +1,65 @@
-import { type Membership, sortByKey } from '@crosscourt/domain';
+import { sortByKey } from '@crosscourt/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
+import { GroupCardSkeleton, OwnGroupCard } from './OwnGroupCard';
 import { Button } from '../../components/Button';
+import { FloatingButton } from '../../components/FloatingButton';
 import { EnterCodeSheet } from '../../components/groups/EnterCodeSheet';
-import { GroupHero } from '../../components/groups/GroupHero';
-import { Row } from '../../components/Layout';
-import { PlayerAvatar } from '../../components/players/Avatar';
+import { ListCard } from '../../components/ListCard';
+import { ListRow } from '../../components/ListRow';
 import { PagedList } from '../../components/screen/PagedList';
 import { useShowSheet } from '../../components/sheets/SheetHost';
 import { EmptyState } from '../../components/states/EmptyState';
-import { Skeleton, SkeletonBlock } from '../../components/states/Skeleton';
-import { useFirstGroupMembers, useGroup, useOwnMemberships } from '../../hooks/groups';
-import { useIsOnline } from '../../hooks/useNetwork';
-import { SPORT_COLORS } from '../../theme/colors';
-import { RADII } from '../../theme/layout';
-import { JoinByCodeCard } from './JoinByCodeCard';
-import { Notice } from '../../components/Notice';
-
-const AVATAR_SIZE = 30;
-const AVATAR_OVERLAP = 6;
-
-const CARD_SKELETON = (
-  <Skeleton>
-    <SkeletonBlock height={136} radius={RADII.hero} />
-  </Skeleton>
-);
-
-function OwnGroupCard({ membership: { groupId, role } }: { membership: Membership }): ReactElement {
-  const navigation = useNavigation();
-  const isOnline = useIsOnline();
-  const { data: group } = useGroup(groupId);
-  const firstMembers = useFirstGroupMembers(groupId);
-
-  if (!group) {
-    if (isOnline) return CARD_SKELETON;
-    return (
-      <Notice
-        tone="neutral"
-        icon="cloud-offline-outline"
-        message="This group will load when you’re back online."
-      />
-    );
-  }
-
-  const borderColor = SPORT_COLORS[group.sport ?? 'tennis'];
-  return (
-    <GroupHero
-      group={group}
-      tagLabel={role === 'admin' ? 'Organiser' : undefined}
-      onPress={() => navigation.navigate('Group', { groupId })}
-      avatars={
-        <Row gap={0} style={styles.avatars}>
-          {firstMembers.map(({ userId }) => (
-            <View key={userId} style={[styles.avatar, { borderColor }]}>
-              <PlayerAvatar userId={userId} size={AVATAR_SIZE} />
-            </View>
-          ))}
-        </Row>
-      }
-    />
-  );
-}
+import { useOwnMemberships } from '../../hooks/groups';
 
 export function OwnGroupList({ onDiscover }: { onDiscover: () => void }): ReactElement {
+  const navigation = useNavigation();
   const showSheet = useShowSheet();
   const membershipsQuery = useOwnMemberships();
   const memberships = membershipsQuery.data && sortByKey(membershipsQuery.data, ({ joinedAt }) => joinedAt);
+  const isEmpty = memberships?.length === 0;
+
+  function openCodeSheet(): void {
+    showSheet(<EnterCodeSheet />);
+  }
+
+  function openGroupForm(): void {
+    navigation.navigate('GroupForm');
+  }
 
   return (
-    <PagedList
-      hasFloatingButton
-      query={{ ...membershipsQuery, data: memberships }}
-      header={memberships?.length !== 0 && <JoinByCodeCard />}
-      renderItem={(membership) => <OwnGroupCard membership={membership} />}
-      skeleton={CARD_SKELETON}
-      empty={
-        <EmptyState
-          icon="people"
-          title="Join your club"
-          message="A group has its own feed, ladders and tournaments. Find yours, or start one."
-        >
-          <Button label="Find a group" variant="tinted" onPress={onDiscover} />
-          <Button
-            label="Join with a code"
-            variant="secondary"
-            onPress={() => showSheet(<EnterCodeSheet />)}
-          />
-        </EmptyState>
-      }
-    />
+    <>
+      <PagedList
+        hasFloatingButton={!isEmpty}
+        query={{ ...membershipsQuery, data: memberships }}
+        header={
+          !isEmpty && (
+            <ListCard>
+              <ListRow
+                icon="ticket-outline"
+                title="Join with a code"
+                subtitle="Or paste an invite link"
+                onPress={openCodeSheet}
+              />
+            </ListCard>
+          )
+        }
+        renderItem={(membership) => <OwnGroupCard membership={membership} />}
+        skeleton={<GroupCardSkeleton />}
+        empty={
+          <EmptyState
+            icon="people"
+            title="Play with your club"
+            message="A group has its own feed, ladders and tournaments."
+          >
+            <Button label="Find a group" icon="search" onPress={onDiscover} />
+            <Button label="Join with a code" icon="ticket-outline" variant="tinted" onPress={openCodeSheet} />
+            <Button label="New group" icon="add" variant="secondary" onPress={openGroupForm} />
+          </EmptyState>
+        }
+      />
+      {!isEmpty && <FloatingButton label="New group" onPress={openGroupForm} />}
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  avatars: { minHeight: AVATAR_SIZE + 4, paddingRight: AVATAR_OVERLAP },
-  avatar: { marginRight: -AVATAR_OVERLAP, borderWidth: 2, borderRadius: AVATAR_SIZE },
-});

@@ -29,7 +29,7 @@ export function GroupMembers({ group, isAdmin }: { group: Group; isAdmin: boolea
               <ListRow
                 icon="qr-code-outline"
                 title="Invite players"
-                subtitle="By link, QR code or typed code"
+                subtitle="By link or QR code"
                 onPress={() => showSheet(<GroupInviteSheet group={group} isAdmin={isAdmin} />)}
               />
               <GroupOptionsRow group={group} isAdmin={isAdmin} />

@@ -10,6 +10,7 @@ import { ActionSheet, type SheetAction } from '../../../components/sheets/Action
 import { useShowSheet } from '../../../components/sheets/SheetHost';
 import { useUserId } from '../../../context/AccountContext';
 import { useFirstGroupMembers } from '../../../hooks/groups';
+import { joinDetails } from '../../../utils/joinDetails';
 
 export function GroupOptionsRow({ group, isAdmin }: { group: Group; isAdmin: boolean }): ReactElement {
   const navigation = useNavigation();
@@ -56,7 +57,7 @@ export function GroupOptionsRow({ group, isAdmin }: { group: Group; isAdmin: boo
       icon="settings-outline"
       tone="neutral"
       title="Group options"
-      subtitle={isAdmin ? 'Manage or leave the group' : 'Including leaving the group'}
+      subtitle={joinDetails(isAdmin && 'Edit', group.isListed && 'Share', 'Leave')}
       onPress={() => showSheet(<ActionSheet title={group.name} actions={actions} />)}
     />
   );

@@ -5,7 +5,9 @@ import { MemberMenuSheet } from './MemberMenuSheet';
 import { IconButton } from '../../../components/IconButton';
 import { formatPlayerRatings, PlayerRow } from '../../../components/players/PlayerRow';
 import { useShowSheet } from '../../../components/sheets/SheetHost';
+import { Tag } from '../../../components/Tag';
 import { useUserId } from '../../../context/AccountContext';
+import { useIsCompact } from '../../../hooks/useIsCompact';
 import { getPlayerName, useUser } from '../../../hooks/users';
 import { useOpenLink } from '../../../navigation/useOpenLink';
 import { joinDetails } from '../../../utils/joinDetails';
@@ -23,15 +25,18 @@ export function MemberRow({ membership, sport, canManage }: MemberRowProps): Rea
   const showSheet = useShowSheet();
   const isViewer = useUserId() === userId;
   const user = useUser(userId);
+  const isCompact = useIsCompact();
+  const isAdmin = role === 'admin';
 
   return (
     <PlayerRow
       userId={userId}
       subtitle={joinDetails(
         isViewer && 'You',
-        role === 'admin' && 'Organiser',
+        isAdmin && isCompact && 'Organiser',
         formatPlayerRatings(user, sport ?? undefined),
       )}
+      trailing={isAdmin && !isCompact ? <Tag tone="warning" label="Organiser" /> : undefined}
       isHighlighted={isViewer}
       onPress={() => openLink({ type: 'profile', id: userId })}
       control={

@@ -1,12 +1,12 @@
 import {
   type CommandRequest,
   getFixtureTeams,
+  getTournamentDate,
   hasSameTeams,
   HOUR_MS,
   type Instant,
   type TournamentSettings,
 } from '@crosscourt/domain';
-import { format } from 'date-fns/format';
 
 import { DEMO_GROUP_ID } from './demoClub';
 import type { MatchDescription } from './matchInput';
@@ -20,8 +20,8 @@ export function getTournamentDates(
   endDayOffset: number,
 ): Pick<TournamentSettings, 'startDate' | 'endDate'> {
   return {
-    startDate: format(getDayTime(startDayOffset, 12), 'yyyy-MM-dd'),
-    endDate: format(getDayTime(endDayOffset, 12), 'yyyy-MM-dd'),
+    startDate: getTournamentDate(getDayTime(startDayOffset, 12)),
+    endDate: getTournamentDate(getDayTime(endDayOffset, 12)),
   };
 }
 

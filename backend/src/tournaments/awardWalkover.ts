@@ -3,20 +3,18 @@ import { awardFixtureWalkover, type CommandInput, type Tournament } from '@cross
 import { getTournamentLink } from './announcements';
 import { runAsOrganiser, writeDrawChanges } from './tournamentStore';
 import type { CommandContext, TransactionContext } from '../core/context';
+import { queryDocuments } from '../core/documents';
+import { removePost } from '../feed/postStore';
 
 /** Deletes the post that names the champion, with its comments. Reads, so it must precede other writes. */
-async function deleteWinnerPost(
-  { transaction, collections }: TransactionContext,
-  tournament: Tournament,
-): Promise<void> {
-  const postQuery = collections.posts
-    .where('event.type', '==', 'tournament_won')
-    .where('links', 'array-contains', getTournamentLink(tournament));
-  const [post] = (await transaction.get(postQuery.limit(1))).docs;
-  if (!post) return;
-
-  const comments = await transaction.get(collections.comments.where('postId', '==', post.id).select());
-  for (const { ref } of [post, ...comments.docs]) transaction.delete(ref);
+async function deleteWinnerPost(context: TransactionContext, tournament: Tournament): Promise<void> {
+  const [post] = await queryDocuments(
+    context.transaction,
+    context.collections.posts
+      .where('event.type', '==', 'tournament_won')
+      .where('links', 'array-contains', getTournamentLink(tournament)),
+  );
+  if (post) await removePost(context, post.id);
 }
 
 export function awardWalkover(

@@ -1,6 +1,11 @@
 import { advanceDraw } from './advanceDraw';
-import { findPlayerTournamentEntry } from './fixtures';
-import { assertTournamentCapacity, assertTournamentNotStarted, assertTournamentOpen } from './guards';
+import { findPlayerTournamentEntry, getEntryFixtures } from './fixtures';
+import {
+  assertTournamentCapacity,
+  assertTournamentNotStarted,
+  assertTournamentOpen,
+  hasTournamentStarted,
+} from './guards';
 import { buildTournamentEntry, type SeededPlayer, sortTournamentEntries } from './seeds';
 import type { Tournament, TournamentEntry, TournamentInvitation } from './types';
 import { hasSameIds, type Instant, removeDuplicates, TEAM_SIZES } from '../common';
@@ -84,6 +89,12 @@ export function addTournamentInvitation(
 
   const { invitations } = removeTournamentInvitation(tournament, invitation.inviterId);
   return setInvitations(tournament, [...invitations, invitation]);
+}
+
+/** Returns true if a withdrawal would change anything: `entry` has not started, or has a fixture left. */
+export function canWithdrawTournamentEntry(tournament: Tournament, entry: TournamentEntry): boolean {
+  if (!hasTournamentStarted(tournament)) return true;
+  return entry.withdrawnAt === null && getEntryFixtures(tournament, entry.id).some(({ result }) => !result);
 }
 
 /**

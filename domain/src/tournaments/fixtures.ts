@@ -59,11 +59,12 @@ export function findNextFixture(tournament: Tournament, fixture: Fixture): Fixtu
   return nextFixture ?? null;
 }
 
-/** Returns the fixtures of `userId`, in order of round. */
+/** Returns the fixtures of entry `entryId`, in order of round. */
+export function getEntryFixtures({ fixtures }: Tournament, entryId: string): Fixture[] {
+  return fixtures.filter(({ entryAId, entryBId }) => entryAId === entryId || entryBId === entryId);
+}
+
 export function getPlayerFixtures(tournament: Tournament, userId: string): Fixture[] {
   const entry = findPlayerTournamentEntry(tournament, userId);
-  if (!entry) return [];
-  return tournament.fixtures.filter(
-    ({ entryAId, entryBId }) => entryAId === entry.id || entryBId === entry.id,
-  );
+  return entry ? getEntryFixtures(tournament, entry.id) : [];
 }

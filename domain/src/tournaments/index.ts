@@ -1,4 +1,5 @@
 export * from './commands';
+export * from './dates';
 export * from './eliminationDraw';
 export * from './entries';
 export * from './errors';
@@ -6,6 +7,7 @@ export * from './fixtures';
 export * from './guards';
 export * from './lifecycle';
 export * from './results';
+export * from './roundNames';
 export * from './seeds';
 export * from './standings';
 export * from './types';

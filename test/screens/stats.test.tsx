@@ -135,6 +135,15 @@ describe('Wearables', () => {
     expect(await readHealthRecordings(player)).toMatchObject([{ heartRate: { average: 140 } }]);
   });
 
+  it('shows the settings guidance when a refusal is hidden and there is no activity yet', async () => {
+    const healthSources = [createFakeHealthSource({ readSamples: async () => [] })];
+    await launchApp({ player: await createPlayer(), services: { healthSources } });
+
+    await pressElement('Stats tab', 'Wearables', 'Connect: Demo watch');
+
+    expect(await findElement('Open settings')).toBeOnTheScreen();
+  });
+
   it('follows changes of access on return to the foreground', async () => {
     const { player } = await createPlayerWithPractice();
     const readSamples = await connectSource(player);

@@ -1,5 +1,4 @@
 import { calculateMean, calculateSum, LIMITS, sortByKey } from '../common';
-import { collectByKey } from '../stats/collectByKey';
 import {
   type HealthMeasurement,
   type HealthSample,
@@ -8,6 +7,7 @@ import {
   type SourceRecording,
 } from './types';
 import { calculateOverlapShare } from './windows';
+import { collectByKey } from '../stats/collectByKey';
 
 const CUMULATIVE_KINDS = ['calories', 'steps', 'distance_m'] as const;
 

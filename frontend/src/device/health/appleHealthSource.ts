@@ -72,7 +72,7 @@ export function createAppleHealthSource(loadHealthKit: () => Promise<typeof Heal
     async readSamples(start, end) {
       const healthKit = await loadHealthKit();
 
-      // Querying an unrequested type can crash, and a restored backup can hold a connection that was made on another phone.
+      // Querying an unrequested type can crash, and a restored backup can hold another phone's connection.
       const requestStatus = await healthKit.getRequestStatusForAuthorization(AUTHORIZATION_REQUEST);
       if (requestStatus !== healthKit.AuthorizationRequestStatus.unnecessary)
         throw new HealthAccessError(SOURCE_ID);

@@ -78,7 +78,7 @@ async function readGrantedSamples(
 export function createHealthConnectSource(
   loadHealthConnect: () => Promise<HealthConnectModule>,
 ): HealthSource {
-  /** The client must be initialized in every process, and initializing it again has no effect. */
+  /** Every process must initialize the client before using it. Doing so again is safe. */
   async function loadInitializedModule(): Promise<HealthConnectModule> {
     const healthConnect = await loadHealthConnect();
     await healthConnect.initialize();
@@ -105,7 +105,7 @@ export function createHealthConnectSource(
       return selectGrantedTypes(permissions).length > 0 ? 'connected' : 'denied';
     },
 
-    // revokeAllPermissions takes effect only after a restart, where it would undo a reconnection. The app stops reading instead.
+    // revokeAllPermissions takes effect only after a restart. The app stops reading instead.
     disconnect: () => Promise.resolve(),
 
     readSamples: async (start, end) => readGrantedSamples(await loadInitializedModule(), { start, end }),

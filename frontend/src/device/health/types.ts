@@ -14,7 +14,7 @@ export interface HealthSource {
   /** Asks for read access. A platform that hides a refusal resolves with `connected`. */
   connect: () => Promise<'connected' | 'denied'>;
   disconnect: () => Promise<void>;
-  /** Returns the samples that overlap the interval. Rejects with `HealthAccessError` if access is known to be missing. */
+  /** Returns the overlapping samples. Rejects with `HealthAccessError` if access is known to be missing. */
   readSamples: (start: Instant, end: Instant) => Promise<HealthSample[]>;
   /** Opens the system settings, or the store page if the availability is `install_required`. */
   openSettings: () => Promise<void>;

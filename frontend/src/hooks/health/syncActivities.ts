@@ -72,7 +72,7 @@ export async function syncActivities(
   if (syncedActivityIds.length > 0) return { syncedActivityIds, problem: null };
   if (activities.length > 0) return { syncedActivityIds, problem: 'no_samples' };
 
-  // HealthKit reports denied access as empty data. With no activity to read, the last day shows whether access works.
+  // HealthKit reports denied access as empty data, so with no activity the last day serves as a test.
   const now = Date.now();
   const { problem } = await readRecordings(source, { start: now - DAY_MS, end: now });
   return { syncedActivityIds, problem };

@@ -32,7 +32,7 @@ export function FormStrip({ form }: { form: FormResult[] }): ReactElement | null
 
   const description = form.map((result) => RESULT_NAMES[result]).join(', ');
   return (
-    <Column accessible aria-label={`Form, latest last: ${description}`} gap={5} align="flex-end">
+    <Column accessible aria-label={`Form, oldest first: ${description}`} gap={5} align="flex-end">
       <AppText variant="label" color="textMuted">
         Form
       </AppText>

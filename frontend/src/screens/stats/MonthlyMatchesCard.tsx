@@ -19,6 +19,9 @@ const MAX_FITTED_MONTH_COUNT = 13;
 /** The half bar at the edge shows that there are more. */
 const VISIBLE_SCROLLING_MONTH_COUNT = 7.5;
 
+/** Keeps a single match from filling the chart's height. */
+const MIN_AXIS_MATCH_COUNT = 3;
+
 function describeMonth({ monthStart, wins, losses }: MonthlyRecord): string {
   return `${format(monthStart, 'MMMM yyyy')}: won ${wins}, lost ${losses}.`;
 }
@@ -37,7 +40,10 @@ export function MonthlyMatchesCard({ records }: { records: MonthlyRecord[] }): R
     );
   }
 
-  const maxMatchCount = Math.max(...activeRecords.map(({ wins, losses }) => wins + losses));
+  const maxMatchCount = Math.max(
+    MIN_AXIS_MATCH_COUNT,
+    ...activeRecords.map(({ wins, losses }) => wins + losses),
+  );
   const isScrollable = records.length > MAX_FITTED_MONTH_COUNT;
   const monthWidth = width / (isScrollable ? VISIBLE_SCROLLING_MONTH_COUNT : records.length);
 

@@ -22,11 +22,9 @@ interface StatTileProps {
 }
 
 function StatTile({ icon, color, value, label, accessibilityLabel }: StatTileProps): ReactElement {
-  const isCompact = useIsCompact();
-
   return (
-    <Card accessibilityLabel={accessibilityLabel} style={[styles.tile, isCompact && styles.compactTile]}>
-      <Row gap={6}>
+    <Card accessibilityLabel={accessibilityLabel} style={styles.tile}>
+      <Row gap={6} canWrap>
         <Icon name={icon} size={18} color={color} />
         <AppText variant="figure">{value}</AppText>
       </Row>
@@ -43,12 +41,13 @@ function formatHours(minutes: number): string {
 }
 
 export function PlayTiles({ stats: { record, minutesByType } }: { stats: SportStats }): ReactElement {
+  const isCompact = useIsCompact();
   const winPercentage = calculateWinPercentage(record);
   const matchCount = (record.wins + record.losses).toLocaleString('en');
   const practiceHours = formatHours(minutesByType.practice);
 
   return (
-    <Row gap={TILE_GAP} align="stretch" canWrap>
+    <Row gap={TILE_GAP} align="stretch">
       <StatTile
         icon="trophy-outline"
         color="success"
@@ -67,13 +66,15 @@ export function PlayTiles({ stats: { record, minutesByType } }: { stats: SportSt
         label="Practice (h)"
         accessibilityLabel={`Practice hours: ${practiceHours}`}
       />
-      <StatTile
-        icon="tennisball-outline"
-        color="warning"
-        value={matchCount}
-        label="Matches"
-        accessibilityLabel={`Matches: ${matchCount}`}
-      />
+      {!isCompact && (
+        <StatTile
+          icon="tennisball-outline"
+          color="warning"
+          value={matchCount}
+          label="Matches"
+          accessibilityLabel={`Matches: ${matchCount}`}
+        />
+      )}
     </Row>
   );
 }
@@ -86,7 +87,7 @@ export function HealthTiles({
   if (averageHeartRate === null && averageCalories === null) return null;
 
   return (
-    <Row gap={TILE_GAP} align="stretch" canWrap>
+    <Row gap={TILE_GAP} align="stretch">
       {averageHeartRate !== null && (
         <StatTile
           icon="heart-outline"
@@ -110,6 +111,5 @@ export function HealthTiles({
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, gap: 0, paddingHorizontal: 12, paddingVertical: 10 },
-  compactTile: { flexBasis: '40%' },
+  tile: { flexGrow: 1, flexShrink: 1, gap: 0, paddingHorizontal: 12, paddingVertical: 10 },
 });

@@ -1,1 +1,1 @@
-export type CoachErrorCode = never;
+export type CoachErrorCode = 'coach_consent_required' | 'coach_unavailable';

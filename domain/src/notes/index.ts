@@ -1,1 +1,5 @@
 export * from './notes';
+export * from './ordering';
+export * from './reminder';
+export * from './search';
+export * from './tags';

@@ -1,6 +1,7 @@
-import { type Activity, type ActivityInput, buildDraftActivity } from '@crosscourt/domain';
+import { type Activity, type ActivityInput, applyNoteChanges } from '@crosscourt/domain';
 import type { QueryClient } from '@tanstack/react-query';
 
+import { updateCachedNotes } from './notesCache';
 import type { UploadOperation } from './uploadItems';
 import { getActivitySpec } from '../api/activities';
 import { runCommand } from '../api/commands';
@@ -14,16 +15,12 @@ interface UploadContext {
   userId: string;
 }
 
-async function uploadActivity(
-  { firebase, queryClient, userId }: UploadContext,
-  input: ActivityInput,
-): Promise<void> {
-  await runCommand(firebase, 'saveActivity', input);
+async function uploadActivity({ firebase, queryClient }: UploadContext, input: ActivityInput): Promise<void> {
+  const activity = await runCommand(firebase, 'saveActivity', input);
 
-  // The reply can arrive before the snapshot. Until then the cache must not say that the activity is missing.
-  queryClient.setQueryData<Activity | null>(
-    getQueryKey(getActivitySpec(input.activityId)),
-    (cachedActivity) => cachedActivity ?? buildDraftActivity(input, userId),
+  // The reply can arrive before or after the snapshot, so the cache keeps whichever is newer.
+  queryClient.setQueryData<Activity | null>(getQueryKey(getActivitySpec(input.activityId)), (cached) =>
+    cached && cached.editedAt >= input.editedAt ? cached : activity,
   );
 }
 
@@ -38,8 +35,12 @@ export async function uploadOperation(
     case 'deleteActivity':
       return runCommand(firebase, 'deleteActivity', { activityId: operation.activityId });
     case 'saveNote':
-      return saveNote(firebase, operation.note);
+      await saveNote(firebase, operation.note);
+      return updateCachedNotes(queryClient, userId, (notes) => applyNoteChanges(notes, [operation.note], []));
     case 'deleteNote':
-      return deleteNote(firebase, userId, operation.noteId);
+      await deleteNote(firebase, userId, operation.noteId);
+      return updateCachedNotes(queryClient, userId, (notes) =>
+        applyNoteChanges(notes, [], [operation.noteId]),
+      );
   }
 }

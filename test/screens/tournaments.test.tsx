@@ -39,11 +39,7 @@ async function confirmSavedMatch(player, tournamentId, fixtureId) {
 
 describe('an organiser', () => {
   it('creates a tournament with dates and entrants', async () => {
-    const {
-      organiser,
-      players: [maya],
-      groupId,
-    } = await createTournamentClub(1);
+    const { organiser, maya, groupId } = await createTournamentClub(1);
     await launchTournamentsTab(organiser, groupId);
 
     await pressElement('New tournament', 'Round robin', 'First day');
@@ -92,11 +88,7 @@ describe('an organiser', () => {
   });
 
   it('records a retirement for two players, which advances the draw', async () => {
-    const {
-      organiser,
-      players: [, diego],
-      tournamentId,
-    } = await createRunningTournament(3);
+    const { organiser, diego, tournamentId } = await createRunningTournament(3);
     await launchTournament(organiser, tournamentId);
 
     await pressElement('Semi-final: Diego Ramos vs Priya Nair', 'Record result');
@@ -107,6 +99,16 @@ describe('an organiser', () => {
     await pressElement('Back');
 
     expect(await findElement('Final: Maya Chen vs Priya Nair')).toBeOnTheScreen();
+  });
+
+  it('deletes a draft', async () => {
+    const { organiser, groupId } = await createTournamentClub(0);
+    await createTournament(organiser, groupId, { state: 'draft' });
+    await launchTournamentsTab(organiser, groupId);
+
+    await pressElement('Club Cup', 'More actions', 'Delete tournament', 'Delete');
+
+    expect(await findElement('No tournaments yet')).toBeOnTheScreen();
   });
 
   it('awards a walkover', async () => {
@@ -123,11 +125,7 @@ describe('an organiser', () => {
 
 describe('a member', () => {
   it('sees the group’s tournaments without its drafts', async () => {
-    const {
-      organiser,
-      players: [maya],
-      groupId,
-    } = await createTournamentClub(1);
+    const { organiser, maya, groupId } = await createTournamentClub(1);
     await createTournament(organiser, groupId, { name: 'Draft Cup', state: 'draft' });
     await createTournament(organiser, groupId, { name: 'Open Cup' });
 
@@ -138,11 +136,7 @@ describe('a member', () => {
   });
 
   it('enters and withdraws while entries are open', async () => {
-    const {
-      organiser,
-      players: [maya],
-      groupId,
-    } = await createTournamentClub(1);
+    const { organiser, maya, groupId } = await createTournamentClub(1);
     await launchTournament(maya, await createTournament(organiser, groupId));
 
     await pressElement('Enter tournament', 'Withdraw');
@@ -153,11 +147,7 @@ describe('a member', () => {
   });
 
   it('accepts a pairing from Home', async () => {
-    const {
-      organiser,
-      players: [maya, diego],
-      groupId,
-    } = await createTournamentClub(2);
+    const { organiser, maya, diego, groupId } = await createTournamentClub(2);
     const tournamentId = await createTournament(organiser, groupId, { matchFormat: 'doubles' });
     await launchTournament(diego, tournamentId);
     await pressElement('Enter with a partner', 'Maya Chen', 'Send invitation');
@@ -173,10 +163,7 @@ describe('a member', () => {
   });
 
   it('records the final from Home and becomes champion', async () => {
-    const {
-      players: [maya, diego],
-      tournamentId,
-    } = await createRunningTournament(2);
+    const { maya, diego, tournamentId } = await createRunningTournament(2);
     const app = await launchApp({ player: diego });
 
     await pressElement('vs Maya Chen', 'Record score');
@@ -188,11 +175,17 @@ describe('a member', () => {
     expect(await findElement('Champion: Diego Ramos. Won the final 6–4 6–3')).toBeOnTheScreen();
   });
 
+  it('opens a prefilled Log activity from the draw', async () => {
+    const { priya, tournamentId } = await createRunningTournament(3);
+    await launchTournament(priya, tournamentId);
+
+    await pressElement('Record your semi-final');
+
+    expect(await findElement('Counts for Club Cup')).toBeOnTheScreen();
+  });
+
   it('reads why tied entries are in their order', async () => {
-    const {
-      players: [maya, diego, priya],
-      tournamentId,
-    } = await createRunningTournament(3, { format: 'round_robin' });
+    const { maya, diego, priya, tournamentId } = await createRunningTournament(3, { format: 'round_robin' });
     await playFixture(tournamentId, 'r2-m1', maya, priya, { score: '6-0 6-0' });
     await playFixture(tournamentId, 'r3-m1', diego, maya);
 

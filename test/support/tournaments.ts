@@ -18,7 +18,8 @@ export async function createTournamentClub(playerCount) {
     createPlayer('Sofia Marino'),
     ...PLAYER_NAMES.slice(0, playerCount).map((name, index) => createPlayer(name, { tennis: 5 - index / 2 })),
   ]);
-  return { organiser, players, groupId: await createGroup(organiser, players) };
+  const [maya, diego, priya, tom] = players;
+  return { organiser, players, maya, diego, priya, tom, groupId: await createGroup(organiser, players) };
 }
 
 /** Creates an open singles knock-out named "Club Cup", and returns its id. Each entry is a player or a pair. */

@@ -7,40 +7,27 @@ import { assertGroupAdmin, assertGroupMember } from '../groups/memberships';
 
 export type TournamentCommandContext = CommandContext & TransactionContext;
 
-type TournamentOperation = (
-  context: TournamentCommandContext,
-  tournament: Tournament,
-) => Promise<void> | void;
-
-function getRequiredTournament(context: TransactionContext, tournamentId: string): Promise<Tournament> {
-  return getRequiredDocument(context.transaction, context.collections.tournaments.doc(tournamentId));
-}
-
-/** Runs `operation` in a transaction, provided that the caller is an admin of the tournament's group. */
-export function runAsOrganiser(
+/** Loads the tournament in a transaction, checks the caller's role in its group and runs `operation`. */
+type TournamentCommandRunner = (
   commandContext: CommandContext,
   tournamentId: string,
-  operation: TournamentOperation,
-): Promise<void> {
-  return runTransaction(commandContext, async (context) => {
-    const tournament = await getRequiredTournament(context, tournamentId);
-    await assertGroupAdmin(context, tournament.groupId, context.userId);
-    await operation(context, tournament);
-  });
+  operation: (context: TournamentCommandContext, tournament: Tournament) => Promise<void> | void,
+) => Promise<void>;
+
+function createCommandRunner(
+  assertRole: (context: TransactionContext, groupId: string, userId: string) => Promise<unknown>,
+): TournamentCommandRunner {
+  return (commandContext, tournamentId, operation) =>
+    runTransaction(commandContext, async (context) => {
+      const tournamentRef = context.collections.tournaments.doc(tournamentId);
+      const tournament = await getRequiredDocument(context.transaction, tournamentRef);
+      await assertRole(context, tournament.groupId, context.userId);
+      await operation(context, tournament);
+    });
 }
 
-/** Runs `operation` in a transaction, provided that the caller is a member of the tournament's group. */
-export function runAsMember(
-  commandContext: CommandContext,
-  tournamentId: string,
-  operation: TournamentOperation,
-): Promise<void> {
-  return runTransaction(commandContext, async (context) => {
-    const tournament = await getRequiredTournament(context, tournamentId);
-    await assertGroupMember(context, tournament.groupId, context.userId);
-    await operation(context, tournament);
-  });
-}
+export const runAsOrganiser = createCommandRunner(assertGroupAdmin);
+export const runAsMember = createCommandRunner(assertGroupMember);
 
 export function writeTournament(
   { transaction, collections }: TransactionContext,

@@ -41,11 +41,7 @@ describe('a member who is not an organiser', () => {
     ['resetTournamentSeeds', {}],
     ['awardWalkover', { fixtureId: 'r1-m1', winnerEntryId: 'entry' }],
   ])('cannot run %s', async (commandName, input) => {
-    const {
-      players: [maya],
-      groupId,
-      tournamentId,
-    } = club;
+    const { maya, groupId, tournamentId } = club;
 
     await expect(maya.runCommand(commandName, { tournamentId, groupId, ...input })).rejects.toMatchObject({
       code: 'not_group_admin',
@@ -74,10 +70,7 @@ describe('a draft', () => {
   });
 
   it('cannot be entered by a member', async () => {
-    const {
-      players: [maya],
-      tournamentId,
-    } = await createEmptyTournament(1, { state: 'draft' });
+    const { maya, tournamentId } = await createEmptyTournament(1, { state: 'draft' });
 
     await expect(maya.runCommand('enterTournament', { tournamentId })).rejects.toMatchObject({
       code: 'tournament_not_open',
@@ -87,10 +80,7 @@ describe('a draft', () => {
 
 describe('an open tournament', () => {
   it('is not overwritten by another group’s organiser who reuses its id', async () => {
-    const {
-      players: [maya],
-      tournamentId,
-    } = await createEmptyTournament(1);
+    const { maya, tournamentId } = await createEmptyTournament(1);
     const groupId = await createGroup(maya);
     const input = { tournamentId, groupId, settings: TOURNAMENT_SETTINGS, teams: [], state: 'open' };
 
@@ -119,10 +109,7 @@ describe('an open tournament', () => {
   });
 
   it('requires a level in its sport', async () => {
-    const {
-      players: [maya],
-      tournamentId,
-    } = await createEmptyTournament(1, { sport: 'padel' });
+    const { maya, tournamentId } = await createEmptyTournament(1, { sport: 'padel' });
 
     await expect(maya.runCommand('enterTournament', { tournamentId })).rejects.toMatchObject({
       code: 'level_required',
@@ -130,11 +117,7 @@ describe('an open tournament', () => {
   });
 
   it('returns to rating order when the organiser resets the seeds', async () => {
-    const {
-      organiser,
-      players: [maya, diego],
-      groupId,
-    } = await createTournamentClub(2);
+    const { organiser, maya, diego, groupId } = await createTournamentClub(2);
     const tournamentId = await createTournament(organiser, groupId, { entries: [maya, diego] });
     await organiser.runCommand('moveTournamentSeed', { tournamentId, entryId: diego.id, seed: 1 });
 
@@ -146,11 +129,7 @@ describe('an open tournament', () => {
 
 describe('a pair invitation', () => {
   async function createInvitation() {
-    const {
-      players: [maya, diego],
-      groupId,
-      tournamentId,
-    } = await createEmptyTournament(2, { matchFormat: 'doubles' });
+    const { maya, diego, groupId, tournamentId } = await createEmptyTournament(2, { matchFormat: 'doubles' });
     await maya.runCommand('inviteTournamentPartner', { tournamentId, partnerId: diego.id });
     return { maya, diego, groupId, tournamentId };
   }
@@ -167,6 +146,15 @@ describe('a pair invitation', () => {
     await expect(
       maya.runCommand('answerTournamentInvitation', { tournamentId, inviterId: diego.id, isAccepted: true }),
     ).rejects.toMatchObject({ code: 'tournament_invitation_not_found' });
+  });
+
+  it('cannot be accepted once the inviter has blocked the partner', async () => {
+    const { maya, diego, tournamentId } = await createInvitation();
+    await maya.runCommand('blockPlayer', { userId: diego.id });
+
+    await expect(
+      diego.runCommand('answerTournamentInvitation', { tournamentId, inviterId: maya.id, isAccepted: true }),
+    ).rejects.toMatchObject({ code: 'player_unavailable' });
   });
 
   it('is accepted by inviting the inviter', async () => {

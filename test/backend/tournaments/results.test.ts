@@ -19,10 +19,7 @@ async function readAnnouncedWinnerIds(groupId) {
 
 describe('a fixture’s match', () => {
   it('is rated like any match', async () => {
-    const {
-      players: [maya, diego],
-      tournamentId,
-    } = await createRunningTournament(2);
+    const { maya, diego, tournamentId } = await createRunningTournament(2);
 
     await playFixture(tournamentId, 'r1-m1', diego, maya);
 
@@ -30,11 +27,7 @@ describe('a fixture’s match', () => {
   });
 
   it('posts the winner when it is the last', async () => {
-    const {
-      players: [maya, diego],
-      groupId,
-      tournamentId,
-    } = await createRunningTournament(2);
+    const { maya, diego, groupId, tournamentId } = await createRunningTournament(2);
 
     await playFixture(tournamentId, 'r1-m1', diego, maya);
 
@@ -42,10 +35,7 @@ describe('a fixture’s match', () => {
   });
 
   it('notifies the next opponent', async () => {
-    const {
-      players: [maya, diego, priya],
-      tournamentId,
-    } = await createRunningTournament(3);
+    const { maya, diego, priya, tournamentId } = await createRunningTournament(3);
 
     await playFixture(tournamentId, 'r1-m2', priya, diego);
 
@@ -53,10 +43,7 @@ describe('a fixture’s match', () => {
   });
 
   it('advances the winner of a walkover that the players logged', async () => {
-    const {
-      players: [, diego, priya],
-      tournamentId,
-    } = await createRunningTournament(3);
+    const { diego, priya, tournamentId } = await createRunningTournament(3);
 
     await playFixture(tournamentId, 'r1-m2', priya, diego, { match: { sets: [], completion: 'walkover' } });
 
@@ -64,10 +51,7 @@ describe('a fixture’s match', () => {
   });
 
   it('fills the final when both semi-finals are confirmed at the same moment', async () => {
-    const {
-      players: [maya, diego, priya, tom],
-      tournamentId,
-    } = await createRunningTournament(4);
+    const { maya, diego, priya, tom, tournamentId } = await createRunningTournament(4);
     const firstId = await logFixture(tournamentId, 'r1-m1', tom, maya);
     const secondId = await logFixture(tournamentId, 'r1-m2', diego, priya);
 
@@ -80,10 +64,7 @@ describe('a fixture’s match', () => {
   });
 
   it('is the only active result of its fixture', async () => {
-    const {
-      players: [maya, diego],
-      tournamentId,
-    } = await createRunningTournament(2);
+    const { maya, diego, tournamentId } = await createRunningTournament(2);
     await logFixture(tournamentId, 'r1-m1', maya, diego);
 
     await expect(logFixture(tournamentId, 'r1-m1', diego, maya)).rejects.toMatchObject({
@@ -92,10 +73,7 @@ describe('a fixture’s match', () => {
   });
 
   it('frees its fixture when it becomes void', async () => {
-    const {
-      players: [maya, diego],
-      tournamentId,
-    } = await createRunningTournament(2);
+    const { maya, diego, tournamentId } = await createRunningTournament(2);
     const now = Date.now() - 8 * DAY_MS;
     const activityId = await logFixture(tournamentId, 'r1-m1', maya, diego, { now });
     await diego.runCommand('disputeMatch', { activityId, revision: 1 }, { now });
@@ -107,21 +85,14 @@ describe('a fixture’s match', () => {
   });
 
   it('cannot be recorded by a member who neither plays nor organises', async () => {
-    const {
-      players: [maya, diego, priya],
-      tournamentId,
-    } = await createRunningTournament(3);
+    const { maya, diego, priya, tournamentId } = await createRunningTournament(3);
     const input = buildMatch(diego, priya, { source: { type: 'fixture', tournamentId, fixtureId: 'r1-m2' } });
 
     await expect(maya.runCommand('saveActivity', input)).rejects.toMatchObject({ code: 'not_group_admin' });
   });
 
   it('can still be confirmed after the tournament is deleted', async () => {
-    const {
-      organiser,
-      players: [maya, diego],
-      tournamentId,
-    } = await createRunningTournament(2);
+    const { organiser, maya, diego, tournamentId } = await createRunningTournament(2);
     const activityId = await logFixture(tournamentId, 'r1-m1', maya, diego);
     await organiser.runCommand('deleteTournament', { tournamentId });
 
@@ -132,12 +103,7 @@ describe('a fixture’s match', () => {
 });
 
 it('replaces the winner post when the organiser changes the walkover in the final', async () => {
-  const {
-    organiser,
-    players: [maya, diego],
-    groupId,
-    tournamentId,
-  } = await createRunningTournament(2);
+  const { organiser, maya, diego, groupId, tournamentId } = await createRunningTournament(2);
   await organiser.runCommand('awardWalkover', { tournamentId, fixtureId: 'r1-m1', winnerEntryId: maya.id });
 
   await organiser.runCommand('awardWalkover', { tournamentId, fixtureId: 'r1-m1', winnerEntryId: diego.id });
@@ -146,11 +112,7 @@ it('replaces the winner post when the organiser changes the walkover in the fina
 });
 
 it('gives a walkover when the organiser withdraws an entry', async () => {
-  const {
-    organiser,
-    players: [, diego, priya],
-    tournamentId,
-  } = await createRunningTournament(3);
+  const { organiser, diego, priya, tournamentId } = await createRunningTournament(3);
 
   await organiser.runCommand('removeTournamentEntry', { tournamentId, entryId: diego.id });
 
@@ -158,10 +120,7 @@ it('gives a walkover when the organiser withdraws an entry', async () => {
 });
 
 it('announces a walkover once, however often a departed member is withdrawn', async () => {
-  const {
-    players: [maya, , , tom],
-    groupId,
-  } = await createRunningTournament(4);
+  const { maya, tom, groupId } = await createRunningTournament(4);
 
   await withdrawFromTournaments(createTestContext(), groupId, maya.id);
   await withdrawFromTournaments(createTestContext(), groupId, maya.id);

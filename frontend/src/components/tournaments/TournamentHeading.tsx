@@ -8,7 +8,9 @@ import {
 } from '@crosscourt/domain';
 import type { ReactElement } from 'react';
 
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { useNow } from '../../hooks/useNow';
+import { SPACING } from '../../theme/layout';
 import { joinDetails } from '../../utils/joinDetails';
 import { AppText } from '../AppText';
 import { Column, Row } from '../Layout';
@@ -51,12 +53,15 @@ export function TournamentHeading({
   isSmall?: boolean;
 }): ReactElement {
   const { category, formatName, details } = useTournamentSummary(tournament);
+  const isCompact = useIsCompact();
 
   return (
     <Column gap={isSmall ? 2 : 4}>
       <Row gap={8}>
-        <Row gap={0} canWrap isFlexible>
-          <AppText variant="label" color="onFillMuted">{`${category} · `}</AppText>
+        <Row gap={0} canWrap isFlexible style={isCompact && { columnGap: SPACING.gap }}>
+          <AppText variant="label" color="onFillMuted">
+            {isCompact ? category : `${category} · `}
+          </AppText>
           <AppText variant="label" color="onFillMuted">
             {formatName}
           </AppText>

@@ -13,7 +13,6 @@ import { Standings } from './standings/Standings';
 import { TournamentActions } from './TournamentActions';
 import { buildOptions } from '../../components/Chip';
 import { HeroCard } from '../../components/HeroCard';
-import { IconButton } from '../../components/IconButton';
 import { LinkTargetBoundary } from '../../components/links/LinkTargetBoundary';
 import { Screen } from '../../components/screen/Screen';
 import { ScreenHeader } from '../../components/screen/ScreenHeader';

@@ -7,7 +7,7 @@ import { MovePositionSheet } from '../../../components/sheets/MovePositionSheet'
 import { useShowSheet } from '../../../components/sheets/SheetHost';
 import { useIsOrganiser } from '../../../hooks/tournaments';
 import { useCommand } from '../../../hooks/useCommand';
-import { getPlayerName, useTeamName, useUsers } from '../../../hooks/users';
+import { useTeamName, useUsers } from '../../../hooks/users';
 import { useOpenLink } from '../../../navigation/useOpenLink';
 import type { TournamentProps } from '../props';
 
@@ -54,11 +54,13 @@ export function EntrantSheet({ tournament, entry }: EntrantProps): ReactElement 
   const players = useUsers(entry.playerIds);
   const name = useTeamName(entry.playerIds, { isViewerNamed: true });
 
-  const profileActions = entry.playerIds.map((userId, index): SheetAction => ({
-    title: entry.playerIds.length === 1 ? 'View profile' : `View ${getPlayerName(players[index])}`,
-    icon: 'person-outline',
-    onPress: () => openLink({ type: 'profile', id: userId }),
-  }));
+  const profileActions = players
+    .flatMap((player) => player ?? [])
+    .map((player): SheetAction => ({
+      title: players.length === 1 ? 'View profile' : `View ${player.name}`,
+      icon: 'person-outline',
+      onPress: () => openLink({ type: 'profile', id: player.id }),
+    }));
   return (
     <ActionSheet
       title={name}

@@ -24,6 +24,6 @@ export function describeTiebreak(row: StandingRow, tiedRows: StandingRow[], oppo
 
   if (row.tiebreak === 'setDifference') return `Set difference ${formatDifference(row.setDifference)}`;
   if (row.tiebreak === 'gameDifference')
-    return `Level on sets, then games ${formatDifference(row.gameDifference)}`;
+    return `Level on sets. Game difference ${formatDifference(row.gameDifference)}`;
   return 'Level on sets and games, so placed by seed';
 }

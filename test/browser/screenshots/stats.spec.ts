@@ -6,6 +6,7 @@ test('stats', async ({ page }) => {
   await openAsDemoPlayer(page, 'maya');
   await pressElement(page, 'Stats tab');
   await captureScreen(page, 'stats', 'Tennis rating');
+  await captureScreen(page, 'stats-health', 'Avg heart rate');
   await captureScreen(page, 'stats-insights', /^Toughest rival/);
 
   await pressElement(page, '1 year');
@@ -51,8 +52,8 @@ test('wearables', async ({ page }) => {
   await pressElement(page, 'Connect: Demo watch');
   await captureScreen(page, 'stats-wearables-connected', /^Last sync/);
   await pressElement(page, 'Connect: Demo band');
-  await captureScreen(page, 'stats-wearables-denied', 'Open settings');
   await captureScreen(page, 'stats-wearables-unavailable', 'Private to you');
+  await captureScreen(page, 'stats-wearables-denied', 'Access is turned off');
   await pressElement(page, 'Disconnect: Demo watch');
   await captureScreen(page, 'stats-wearables-disconnect', 'Disconnect Demo watch?');
 });

@@ -47,7 +47,7 @@ export function HealthSourceCard({ source }: { source: HealthSource }): ReactEle
       </Row>
       {availability === 'available' && <ConnectionControls source={source} connection={connection} />}
       {availability === 'unavailable' && (
-        <AppText color="textMuted">{`${source.name} isn’t available on this phone. Everything else in Crosscourt works without it.`}</AppText>
+        <AppText color="textMuted">{`${source.name} isn’t available on this phone. You can still log activities and follow your stats.`}</AppText>
       )}
       {availability === 'install_required' && (
         <>

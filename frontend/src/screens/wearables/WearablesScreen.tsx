@@ -4,14 +4,12 @@ import type { ReactElement } from 'react';
 import { HealthSourceCard } from './HealthSourceCard';
 import { AppText } from '../../components/AppText';
 import { HeroCard } from '../../components/HeroCard';
-import { Row } from '../../components/Layout';
 import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/screen/Screen';
 import { ScreenHeader } from '../../components/screen/ScreenHeader';
 import { ScrollContent } from '../../components/screen/ScrollContent';
 import { Section } from '../../components/Section';
-import { Tag } from '../../components/Tag';
 import { useServices } from '../../context/ServicesContext';
 import { useViewer } from '../../context/ViewerContext';
 
@@ -23,16 +21,13 @@ export function WearablesScreen(): ReactElement {
     <Screen>
       <ScreenHeader title="Wearables" />
       <ScrollContent>
-        <HeroCard sport={sports[0] ?? 'tennis'}>
+        <HeroCard sport={sports[0] ?? 'tennis'} style={{ gap: 4 }}>
           <AppText variant="heroTitle" color="onFill">
-            See the effort behind every score
+            See your effort
           </AppText>
-          <Row gap={6} canWrap>
-            <Tag tone="accent" icon="heart" label="Heart rate" />
-            <Tag tone="onFill" label="Calories" />
-            <Tag tone="onFill" label="Steps" />
-            <Tag tone="onFill" label="Distance" />
-          </Row>
+          <AppText color="onFillMuted">
+            Add heart rate, calories, steps and distance to every activity you log.
+          </AppText>
         </HeroCard>
         <Section label="Health sources">
           {healthSources.map((source) => (

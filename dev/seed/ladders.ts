@@ -66,17 +66,17 @@ function createSetupSteps(
   settings: Partial<LadderSettings> & { name: string },
   entries: (DemoPlayerId | Team)[],
 ): SeedStep[] {
-  return [
-    createCommandStep(getDayTime(-daysAgo, 9), ORGANISER_ID, 'createLadder', {
-      ladderId,
-      groupId: DEMO_GROUP_ID,
-      settings: { ...DEFAULT_LADDER_RULES, sport: 'tennis', format: 'singles', ...settings },
-    }),
-    createCommandStep(getDayTime(-daysAgo, 10), ORGANISER_ID, 'addLadderEntries', {
-      ladderId,
-      teams: entries.map((entry) => [entry].flat()),
-    }),
-  ];
+  const teams = entries.map((entry) => [entry].flat());
+  const createStep = createCommandStep(getDayTime(-daysAgo, 9), ORGANISER_ID, 'createLadder', {
+    ladderId,
+    groupId: DEMO_GROUP_ID,
+    settings: { ...DEFAULT_LADDER_RULES, sport: 'tennis', format: 'singles', ...settings },
+  });
+  const addStep = createCommandStep(getDayTime(-daysAgo, 10), ORGANISER_ID, 'addLadderEntries', {
+    ladderId,
+    teams,
+  });
+  return teams.length > 0 ? [createStep, addStep] : [createStep];
 }
 
 function createSendStep({ ladderId, challengeId, teamA, teamB, sentAt }: ChallengeDescription): SeedStep {
@@ -213,5 +213,21 @@ function createBoxLeagueSteps(): SeedStep[] {
 }
 
 export function createLadderSteps(): SeedStep[] {
-  return [...createWinterLadderSteps(), ...createPadelPairsSteps(), ...createBoxLeagueSteps()];
+  return [
+    ...createWinterLadderSteps(),
+    ...createPadelPairsSteps(),
+    ...createBoxLeagueSteps(),
+    ...createSetupSteps('pickleball-ladder', 1, { name: 'Pickleball ladder', sport: 'pickleball' }, []),
+    ...createSetupSteps('last-season', 195, { name: 'Last season' }, [
+      'jonas',
+      'sofia',
+      'omar',
+      'diego',
+      'tom',
+    ]),
+    createCommandStep(getDayTime(-121, 18), ORGANISER_ID, 'setLadderActive', {
+      ladderId: 'last-season',
+      active: false,
+    }),
+  ];
 }

@@ -69,6 +69,16 @@ describe('a player', () => {
     expect(await findElement(/^Challenge Player2 Test\. Rematch \d+ \w+$/)).toBeDisabled();
   });
 
+  it('can challenge again after withdrawing', async () => {
+    const { players, ladderId, link } = await createLadderClub(2);
+    await sendChallenge(ladderId, players[1], players[0]);
+    await launchApp({ player: players[1], link });
+
+    await pressElement('Withdraw challenge', 'Withdraw');
+
+    expect(await findElement('Challenge Player1 Test')).toBeEnabled();
+  });
+
   it('cannot challenge after going away', async () => {
     const { players, link } = await createLadderClub(2);
     await launchApp({ player: players[1], link });
@@ -133,6 +143,24 @@ describe('an organiser', () => {
         hasStrictForfeits: true,
       },
     ]);
+  });
+
+  it('edits a rule and reads it in the rules tab', async () => {
+    const { admin, link } = await createLadderClub(0);
+    await launchApp({ player: admin, link });
+
+    await pressElement('Rules', 'Ladder options', 'Edit name and rules', 'Increase Range', 'Save changes');
+
+    expect(await findElement('Challenge up to 4 places above')).toBeOnTheScreen();
+  });
+
+  it('closes a ladder', async () => {
+    const { admin, link } = await createLadderClub(0);
+    await launchApp({ player: admin, link });
+
+    await pressElement('Ladder options', 'Close ladder', 'End the season');
+
+    expect(await findElement('Closed. These are the final standings.')).toBeOnTheScreen();
   });
 
   it('saves several moves as one reorder', async () => {

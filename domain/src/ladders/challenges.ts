@@ -48,13 +48,23 @@ export function issueLadderChallenge(
   );
 }
 
-function assertOnSide(playerIds: string[], userId: string): void {
-  if (!playerIds.includes(userId)) {
+type ChallengeSide = 'challengerPlayerIds' | 'challengedPlayerIds';
+
+/** Returns the open challenge `challengeId`, provided that `userId` plays on its `side`. */
+function getOwnChallenge(
+  ladder: Ladder,
+  challengeId: string,
+  side: ChallengeSide,
+  userId: string,
+): Challenge {
+  const challenge = getOpenChallenge(ladder, challengeId);
+  if (!challenge[side].includes(userId)) {
     throw new DomainError(
       'permission_denied',
-      `user ${userId} cannot act for players ${playerIds.join(', ')}`,
+      `user ${userId} is not in ${side} of challenge ${challengeId}`,
     );
   }
+  return challenge;
 }
 
 function assertPending({ id, state }: Challenge): void {
@@ -66,8 +76,7 @@ export function acceptLadderChallenge(
   challengeId: string,
   { userId, now }: LadderActor,
 ): LadderUpdate {
-  const challenge = getOpenChallenge(ladder, challengeId);
-  assertOnSide(challenge.challengedPlayerIds, userId);
+  const challenge = getOwnChallenge(ladder, challengeId, 'challengedPlayerIds', userId);
   if (challenge.state === 'accepted') return { ladder, effects: [] };
 
   return addEffects(
@@ -86,8 +95,7 @@ export function declineLadderChallenge(
   challengeId: string,
   { userId, now }: LadderActor,
 ): LadderUpdate {
-  const challenge = getOpenChallenge(ladder, challengeId);
-  assertOnSide(challenge.challengedPlayerIds, userId);
+  const challenge = getOwnChallenge(ladder, challengeId, 'challengedPlayerIds', userId);
   assertPending(challenge);
   if (challenge.rules.hasStrictForfeits) return forfeitChallenge(ladder, challenge, now);
 
@@ -102,8 +110,7 @@ export function withdrawLadderChallenge(
   challengeId: string,
   { userId, now }: LadderActor,
 ): LadderUpdate {
-  const challenge = getOpenChallenge(ladder, challengeId);
-  assertOnSide(challenge.challengerPlayerIds, userId);
+  const challenge = getOwnChallenge(ladder, challengeId, 'challengerPlayerIds', userId);
   assertPending(challenge);
 
   return addEffects(

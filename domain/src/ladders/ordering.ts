@@ -1,10 +1,10 @@
 import { calculateMean, hasSameIds, sortByKey } from '../common';
 import { DomainError } from '../errors';
-import type { User } from '../users/types';
 import { assertLadderActive, getLadderEntry, getLadderOrder } from './selectors';
 import { buildRankingPost } from './standings';
 import type { Ladder } from './types';
 import type { LadderUpdate } from './updates';
+import type { User } from '../users/types';
 
 export function hasLadderOrder({ entries }: Ladder, entryIds: readonly string[]): boolean {
   return entries.length === entryIds.length && entries.every(({ id }, index) => id === entryIds[index]);

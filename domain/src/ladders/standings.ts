@@ -1,8 +1,8 @@
 import { DAY_MS, type Instant } from '../common';
-import type { PositionChange } from '../feed/types';
 import { getLadderEntry, getLadderPosition } from './selectors';
 import type { Challenge, Ladder, LadderEntry } from './types';
 import { addEffects, type LadderEffect, type LadderUpdate, saveChallenge } from './updates';
+import type { PositionChange } from '../feed/types';
 
 const MAX_POSTED_CHANGE_COUNT = 10;
 /** Keeps the ladder document well below Firestore's limit of 1 MiB. */

@@ -1,6 +1,6 @@
-import type { PostEvent } from '../feed/types';
 import type { LadderNotificationKind } from './notificationKinds';
 import type { Challenge, Ladder } from './types';
+import type { PostEvent } from '../feed/types';
 
 /** A write that must commit in the same transaction as the ladder. */
 export type LadderEffect =

@@ -1,6 +1,6 @@
 import { type Challenge, type Ladder, type MatchActivity, sortByKey } from '@crosscourt/domain';
 
-import { useGroupRole } from './groups';
+import { useOwnMembership } from './groups';
 import { type ListState, type QueryState, useLiveDocument, useLiveList } from './useLiveQuery';
 import {
   getClosedChallengesSpec,
@@ -26,8 +26,9 @@ export function useSharedLadders(otherId: string): Ladder[] {
   return ladders.filter(({ active, playerIds }) => active && playerIds.includes(otherId));
 }
 
+/** Reads one membership, so that opening a ladder costs the same for a member of any number of groups. */
 export function useIsLadderAdmin({ groupId }: Ladder): boolean {
-  return useGroupRole(groupId) === 'admin';
+  return useOwnMembership(groupId).data?.role === 'admin';
 }
 
 /** Returns other players' open challenges, then every closed one, each newest first. */

@@ -71,3 +71,14 @@ test('ladder form', async ({ page }) => {
   );
   await captureScreen(page, 'ladder-form-error', 'Strict forfeits');
 });
+
+test('empty, closed and deleted ladders', async ({ page }) => {
+  await openAsDemoPlayer(page, 'sofia', '/ladder/pickleball-ladder');
+  await captureScreen(page, 'ladder-empty', 'Add players');
+  await pressElement(page, 'Challenges');
+  await captureScreen(page, 'ladder-no-challenges', 'No challenges yet');
+  await page.goto('/ladder/last-season');
+  await captureScreen(page, 'ladder-closed', 'Closed. These are the final standings.');
+  await page.goto('/ladder/missing');
+  await captureScreen(page, 'ladder-missing', 'No longer available');
+});

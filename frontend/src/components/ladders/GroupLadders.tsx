@@ -4,10 +4,14 @@ import type { ReactElement } from 'react';
 import { LadderCard } from './LadderCard';
 import { useGroupRole } from '../../hooks/groups';
 import { useGroupLadders } from '../../hooks/ladders';
+import { RADII } from '../../theme/layout';
 import { Button } from '../Button';
 import { Footer } from '../screen/Footer';
 import { PagedList } from '../screen/PagedList';
 import { EmptyState } from '../states/EmptyState';
+import { Skeleton, SkeletonBlock } from '../states/Skeleton';
+
+const CARD_HEIGHT = 150;
 
 export function GroupLadders({ groupId }: { groupId: string }): ReactElement {
   const navigation = useNavigation();
@@ -20,6 +24,11 @@ export function GroupLadders({ groupId }: { groupId: string }): ReactElement {
       <PagedList
         query={laddersQuery}
         renderItem={(ladder) => <LadderCard ladder={ladder} />}
+        skeleton={
+          <Skeleton>
+            <SkeletonBlock height={CARD_HEIGHT} radius={RADII.hero} />
+          </Skeleton>
+        }
         empty={
           <EmptyState
             icon="podium"

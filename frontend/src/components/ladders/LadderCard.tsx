@@ -23,7 +23,7 @@ import { Tag } from '../Tag';
 
 function LeaderTag({ entry }: { entry: LadderEntry }): ReactElement {
   return (
-    <Tag tone="onFill" icon="trophy" label={`1st: ${useTeamName(entry.playerIds, { isShort: true })}`} />
+    <Tag tone="onFill" icon="trophy" label={`Top: ${useTeamName(entry.playerIds, { isShort: true })}`} />
   );
 }
 

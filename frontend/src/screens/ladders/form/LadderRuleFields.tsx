@@ -13,7 +13,6 @@ interface RuleStepperProps {
   name: Exclude<keyof LadderRules, 'hasStrictForfeits'>;
   title: string;
   subtitle: string;
-  formatValue?: (value: number) => string;
 }
 
 function RuleStepper({ control, name, ...rowProps }: RuleStepperProps): ReactElement {
@@ -53,12 +52,11 @@ export function LadderRuleFields({ control }: { control: Control<LadderSettings>
             control={control}
             name="cooldownDays"
             title="Rematch cooldown"
-            subtitle="Days between meetings"
-            formatValue={(dayCount) => (dayCount === 0 ? 'Off' : String(dayCount))}
+            subtitle="Days to wait; 0 is off"
           />
           <SwitchRow
             title="Strict forfeits"
-            subtitle="Declining or ignoring a challenge costs your place"
+            subtitle="A player who declines or ignores a challenge loses their place"
             isOn={strictForfeitsField.value}
             onChange={strictForfeitsField.onChange}
           />

@@ -48,7 +48,7 @@ export function useAdminActions(ladder: Ladder): SheetAction[] {
           <ConfirmSheet
             title="Close this ladder?"
             message="Unplayed challenges are cancelled. Scores already sent still count, and you can reopen it later."
-            confirmLabel="Close ladder"
+            confirmLabel="End the season"
             onConfirm={() => closeLadder.mutateAsync({ ladderId, active: false })}
           />,
         ),

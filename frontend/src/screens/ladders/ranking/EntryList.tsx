@@ -12,6 +12,8 @@ const ROW_PADDING = 22;
 const CELL_BORDER_WIDTH = 1;
 /** The least height that the header, hero card and tabs take from the window. */
 const MIN_RESERVED_HEIGHT = 220;
+/** Set once the list has scrolled, so that only the scroll position decides which rows are rendered. */
+const NO_INITIAL_WINDOW = { initialScrollIndex: 0, initialNumToRender: 0 };
 /** Reanimated skips the transition when the system asks for reduced motion. */
 const ROW_TRANSITION = LinearTransition.duration(400);
 
@@ -30,19 +32,23 @@ export function EntryList({ entries, focusIndex = -1, renderEntry }: EntryListPr
   // An overestimate until the first layout: FlatList stalls on an initial index that it cannot scroll to.
   const [listHeight, setListHeight] = useState(windowHeight - MIN_RESERVED_HEIGHT);
   const [isContentMeasured, setIsContentMeasured] = useState(false);
+  // After a drag the list stays where the viewer put it, until `focusIndex` changes.
+  const [focusIndexAtDrag, setFocusIndexAtDrag] = useState<number | null>(null);
 
   const rowHeight = Math.ceil(ROW_TEXT_HEIGHT * Math.min(fontScale, MAX_FONT_SCALE)) + ROW_PADDING;
   const cellHeight = rowHeight + CELL_BORDER_WIDTH;
   const focusOffset = Math.max(0, (focusIndex + 2) * cellHeight - listHeight);
-  const [initialWindow] = useState({
-    initialScrollIndex: Math.max(0, Math.floor(focusOffset / cellHeight) - 1),
+  const maxOffset = Math.max(0, entries.length * cellHeight - listHeight);
+  const [initialWindow, setInitialWindow] = useState({
+    initialScrollIndex: Math.floor(Math.min(focusOffset, maxOffset) / cellHeight),
     initialNumToRender: Math.ceil(listHeight / cellHeight) + 1,
   });
   const hasPairs = entries[0]?.playerIds.length === 2;
+  const isFollowingFocus = isContentMeasured && focusIndexAtDrag !== focusIndex;
 
   useEffect(() => {
-    if (isContentMeasured) listRef.current?.scrollToOffset({ offset: focusOffset, animated: false });
-  }, [isContentMeasured, focusOffset]);
+    if (isFollowingFocus) listRef.current?.scrollToOffset({ offset: focusOffset, animated: false });
+  }, [isFollowingFocus, focusOffset]);
 
   function renderCell({ item, index }: ListRenderItemInfo<LadderEntry>): ReactElement {
     return (
@@ -65,6 +71,8 @@ export function EntryList({ entries, focusIndex = -1, renderEntry }: EntryListPr
       itemLayoutAnimation={ROW_TRANSITION}
       onLayout={({ nativeEvent }) => setListHeight(nativeEvent.layout.height || listHeight)}
       onContentSizeChange={() => setIsContentMeasured(true)}
+      onScroll={() => setInitialWindow(NO_INITIAL_WINDOW)}
+      onScrollBeginDrag={() => setFocusIndexAtDrag(focusIndex)}
       contentContainerStyle={contentStyle}
     />
   );

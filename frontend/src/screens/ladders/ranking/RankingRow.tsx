@@ -35,8 +35,14 @@ function getEntryStatus(ladder: Ladder, entry: LadderEntry, now: Instant): TagPr
 
   const challenge = findOpenChallenge(ladder, entry.id);
   if (challenge?.state === 'pending')
-    return { label: challenge.challengerId === entry.id ? 'Challenging' : 'Challenged' };
+    return { label: challenge.challengerId === entry.id ? 'Challenging' : 'Challenged', tone: 'warning' };
   return challenge && getChallengeTag(challenge);
+}
+
+/** The viewer's current opponent shows the state of their challenge instead of a button. */
+function hasChallengeButton(ladder: Ladder, ownEntry: LadderEntry, entry: LadderEntry): boolean {
+  const isCurrentOpponent = findOpenChallenge(ladder, ownEntry.id)?.challengedId === entry.id;
+  return ladder.active && isInChallengeRange(ladder, ownEntry, entry) && !isCurrentOpponent;
 }
 
 function PairSheet({ ladder, entry }: Pick<RankingRowProps, 'ladder' | 'entry'>): ReactElement {
@@ -62,7 +68,7 @@ function PairSheet({ ladder, entry }: Pick<RankingRowProps, 'ladder' | 'entry'>)
 export function RankingRow({ ladder, entry, position, ownEntry, now }: RankingRowProps): ReactElement {
   const openLink = useOpenLink();
   const showSheet = useShowSheet();
-  const isTarget = ladder.active && ownEntry !== undefined && isInChallengeRange(ladder, ownEntry, entry);
+  const isTarget = ownEntry !== undefined && hasChallengeButton(ladder, ownEntry, entry);
 
   function openEntry(): void {
     const [playerId, partnerId] = entry.playerIds;

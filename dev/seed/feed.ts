@@ -1,6 +1,7 @@
 import { type AppLink, MINUTE_MS } from '@crosscourt/domain';
 
 import { DEMO_GROUP_ID, DEMO_PLAYER_IDS, type DemoPlayerId } from './demoClub';
+import { buildMatchInput } from './matchInput';
 import { createConfirmedMatchSteps } from './matchSteps';
 import { createCommandStep, getDayTime, getHoursAgo, runCommandAs, type SeedStep } from './steps';
 import type { ServerContext } from '../../backend/src/core/context';
@@ -39,6 +40,14 @@ const DEMO_POSTS: DemoPost[] = [
       { type: 'group', id: DEMO_GROUP_ID },
     ],
     reactionUserIds: ['ravi', 'omar', 'zoe'],
+  },
+  {
+    postId: 'padel-vacancy',
+    hoursAgo: 100,
+    authorId: 'kenji',
+    text: 'We have room for one more on Tuesday nights. Message me for the code.',
+    links: [{ type: 'group', id: 'tuesday-padel' }],
+    reactionUserIds: [],
   },
   {
     postId: 'maya-match',
@@ -118,6 +127,26 @@ function createPostSteps(post: DemoPost): SeedStep[] {
   ];
 }
 
+function createGuestWalkoverStep(): SeedStep {
+  const input = buildMatchInput({
+    activityId: 'guest-walkover',
+    sport: 'beach_tennis',
+    start: getDayTime(-10, 7),
+    teamA: ['ana', 'ines'],
+    teamB: [],
+    score: '',
+  });
+  return createCommandStep(getDayTime(-10, 9), 'ana', 'saveActivity', {
+    ...input,
+    match: input.match && {
+      ...input.match,
+      guestsB: ['Carla Dias', 'Sam Lee'],
+      completion: 'walkover',
+      winner: 'A',
+    },
+  });
+}
+
 /** System posts have generated ids, so this step looks up the latest ones. */
 async function reactToSystemPosts(context: ServerContext): Promise<void> {
   const latestPosts = await context.collections.posts
@@ -143,6 +172,7 @@ export function createFeedSteps(): SeedStep[] {
       teamB: ['ravi'],
       score: '4-6 7-5 6-7 6-3 12-10',
     }),
+    createGuestWalkoverStep(),
     ...DEMO_POSTS.flatMap(createPostSteps),
     { time: getHoursAgo(0.5), run: reactToSystemPosts },
   ];

@@ -1,7 +1,7 @@
 import { countSetsWon, orientSets } from '../activities/score';
 import type { MatchOutcome, Side } from '../activities/types';
 
-export type ShareCardHeadline = [firstLine: string, secondLine: string];
+type ShareCardHeadline = [firstLine: string, secondLine: string];
 
 /** Returns the headline of a match card from the point of view of `side`. */
 export function getShareCardHeadline(

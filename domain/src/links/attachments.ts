@@ -12,7 +12,7 @@ export const attachedLinksSchema = z
 /** A URL of any scheme, without the punctuation that follows it in a sentence. */
 const URL_PATTERN = /(\b[a-z]{2,16}:\/\/\S*[^\s.,;:!?)\]>"'’”])/i;
 
-export interface TextSegment {
+interface TextSegment {
   text: string;
   isUrl: boolean;
 }

@@ -8,7 +8,7 @@ import { useServices } from '../context/ServicesContext';
 import { getErrorCode } from '../utils/errorMessages';
 
 /** `unknown` covers loading, a failed read and being offline; its `query` has no data. */
-export type LinkTarget<Data> =
+type LinkTarget<Data> =
   | { status: 'available'; data: Data }
   | Exclude<LinkResolution, { status: 'available' }>
   | { status: 'unknown'; query: QueryState<never> };

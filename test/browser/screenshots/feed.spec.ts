@@ -26,7 +26,7 @@ test('group feed', async ({ page }) => {
   await scrollFeedTo(page, /^▲ \d$/);
   await captureScreen(page, 'feed-ranking', 'Ranking updated');
   await scrollFeedTo(page, /^Ravi talked/);
-  await captureScreen(page, 'feed-five-sets', /^Ravi talked/);
+  await captureScreen(page, 'feed-five-sets', /12–10$/);
   await scrollFeedTo(page, 'Tournament won');
   await captureScreen(page, 'feed-champion', 'Tournament won');
 });
@@ -74,6 +74,8 @@ test('links that cannot be opened', async ({ page }) => {
   await captureScreen(page, 'links-members-only', /^Join Mill Park/);
   await page.goto('/group/tuesday-padel');
   await captureScreen(page, 'links-invite-only', 'Members only');
+  await page.goto('/post/padel-vacancy');
+  await captureScreen(page, 'links-members-only-card', 'Members only');
   await page.goto('/post/deleted');
   await captureScreen(page, 'links-deleted', 'No longer available');
   await setOffline(page, true);
@@ -115,4 +117,10 @@ test('share card of five sets', async ({ page }) => {
   await openAsDemoPlayer(page, 'max', '/match/five-setter');
   await pressElement(page, 'Share card');
   await captureScreen(page, 'share-card-five-sets', 'Share image');
+});
+
+test('share card of a walkover against guests', async ({ page }) => {
+  await openAsDemoPlayer(page, 'ana', '/match/guest-walkover');
+  await pressElement(page, 'Share card');
+  await captureScreen(page, 'share-card-walkover', 'Share image');
 });

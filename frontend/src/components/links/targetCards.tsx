@@ -2,8 +2,10 @@ import {
   type Activity,
   ACTIVITY_TYPE_NAMES,
   formatCount,
+  formatScore,
   type Group,
   type Ladder,
+  type MatchResult,
   type OpenSession,
   type Post,
   SPORT_NAMES,
@@ -21,10 +23,14 @@ import { SportIcon } from '../artwork/SportIcon';
 import { PostSummaryRow } from '../feed/PostSummaryRow';
 import { HeroCard } from '../HeroCard';
 import { Icon } from '../Icon';
-import { Row } from '../Layout';
+import { useMatchTitle } from './useMatchTitle';
+import { Column, Row } from '../Layout';
 import { ListCard } from '../ListCard';
 import { ListRow, type ListRowProps } from '../ListRow';
 import { PlayerRow } from '../players/PlayerRow';
+
+/** More sets than this leave no room for the names in a card inside a post or chat. */
+const MAX_SCOREBOARD_SET_COUNT = 3;
 
 export interface TargetCardProps<Target> {
   target: Target;
@@ -87,6 +93,28 @@ export function PostTargetCard({ target: post }: TargetCardProps<Post>): ReactEl
   );
 }
 
+function MatchScore({ match }: { match: MatchResult }): ReactElement {
+  const title = useMatchTitle(match);
+  if (match.sets.length <= MAX_SCOREBOARD_SET_COUNT) return <Scoreboard match={match} />;
+
+  return (
+    <Column gap={2}>
+      <AppText variant="bodyStrong" color="onFill">
+        {title}
+      </AppText>
+      <Row canWrap gap={10} style={{ rowGap: 0 }}>
+        {formatScore(match, match.winner)
+          .split(' ')
+          .map((setText, index) => (
+            <AppText key={index} variant="figure" color="accent">
+              {setText}
+            </AppText>
+          ))}
+      </Row>
+    </Column>
+  );
+}
+
 export function MatchTargetCard({ target: activity, onPress }: TargetCardProps<Activity>): ReactElement {
   const { sport, type, start, status, match } = activity;
   const label = joinDetails(
@@ -106,7 +134,7 @@ export function MatchTargetCard({ target: activity, onPress }: TargetCardProps<A
         </AppText>
         <Icon name="chevron-forward" size={18} color="onFill" />
       </Row>
-      {match && <Scoreboard match={match} />}
+      {match && <MatchScore match={match} />}
     </HeroCard>
   );
 }

@@ -65,7 +65,7 @@ export function PostComposerScreen({ route, navigation }: RootScreenProps<'PostC
 
   return (
     <Screen>
-      <ScreenHeader isModal title="New post" subtitle={group?.name} />
+      <ScreenHeader isModal title="New post" />
       <ScrollContent>
         <Row>
           <PlayerAvatar userId={viewer.id} />
@@ -74,7 +74,7 @@ export function PostComposerScreen({ route, navigation }: RootScreenProps<'PostC
               {viewer.name}
             </AppText>
             <AppText variant="caption" color="textMuted">
-              Only members will see this
+              {`To members of ${group?.name ?? 'the group'}`}
             </AppText>
           </Column>
         </Row>

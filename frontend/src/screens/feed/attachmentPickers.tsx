@@ -1,8 +1,5 @@
 import {
   formatScore,
-  getGuests,
-  getOppositeSide,
-  getTeam,
   MATCH_FORMAT_NAMES,
   type MatchActivity,
   type MatchFormat,
@@ -14,6 +11,7 @@ import type { ReactElement } from 'react';
 import { getAttachableMatchesSpec } from '../../api/feed';
 import { getGroupTournamentsSpec } from '../../api/tournaments';
 import { SportIcon } from '../../components/artwork/SportIcon';
+import { useMatchTitle } from '../../components/links/useMatchTitle';
 import { ListRow } from '../../components/ListRow';
 import { ListSheet } from '../../components/sheets/ListSheet';
 import { useCloseSheet } from '../../components/sheets/SheetHost';
@@ -21,7 +19,6 @@ import { EmptyState } from '../../components/states/EmptyState';
 import { useUserId } from '../../context/AccountContext';
 import { useGroupLadders } from '../../hooks/ladders';
 import { type ListState, useLiveList } from '../../hooks/useLiveQuery';
-import { useTeamName } from '../../hooks/users';
 import { formatDate } from '../../utils/formatDates';
 import { joinDetails } from '../../utils/joinDetails';
 
@@ -83,24 +80,13 @@ function MatchRow({
   activity: MatchActivity;
   onPress: () => void;
 }): ReactElement {
-  const { winner } = match;
-  const loser = getOppositeSide(winner);
-  const winnerName = useTeamName(getTeam(match, winner), {
-    guests: getGuests(match, winner),
-    isViewerNamed: true,
-    isShort: true,
-  });
-  const loserName = useTeamName(getTeam(match, loser), {
-    guests: getGuests(match, loser),
-    isViewerNamed: true,
-    isShort: true,
-  });
+  const title = useMatchTitle(match);
 
   return (
     <ListRow
       leading={<SportIcon sport={sport} />}
-      title={`${winnerName} beat ${loserName}`}
-      subtitle={joinDetails(formatScore(match, winner), formatDate(start))}
+      title={title}
+      subtitle={joinDetails(formatScore(match, match.winner), formatDate(start))}
       onPress={onPress}
     />
   );

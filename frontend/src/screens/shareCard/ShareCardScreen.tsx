@@ -38,6 +38,12 @@ import { showToast } from '../../utils/feedback';
 
 const MAX_CARD_WIDTH = 480;
 
+/** Returns a multiple of 4, so that the 4:5 card has a whole height and its image no blank edge. */
+function getCardWidth(windowWidth: number): number {
+  const availableWidth = Math.min(windowWidth - 2 * SPACING.gutter, MAX_CARD_WIDTH);
+  return Math.floor(availableWidth / 4) * 4;
+}
+
 function ShareCardPreview({ activity }: { activity: MatchActivity }): ReactElement {
   const { id, sport, match } = activity;
   const { sharing } = useServices();
@@ -67,7 +73,7 @@ function ShareCardPreview({ activity }: { activity: MatchActivity }): ReactEleme
             activity={activity}
             side={getPlayerSide(match, userId) ?? match.winner}
             ratingDifference={hasRatingMoved && isRatingShown ? ratingDifference : null}
-            width={Math.min(windowWidth - 2 * SPACING.gutter, MAX_CARD_WIDTH)}
+            width={getCardWidth(windowWidth)}
           />
         </View>
         {hasRatingMoved && (

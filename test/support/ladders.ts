@@ -1,5 +1,6 @@
 import { DEFAULT_LADDER_RULES, getLadderEntryId } from '@crosscourt/domain';
 
+import { logMatch } from './matches';
 import { createGroup, createId, createPlayer, createPlayers, readDocument } from './server';
 
 export function buildLadderSettings(overrides = {}) {
@@ -52,4 +53,15 @@ export function readChallenge(challengeId) {
 export async function readStandings(ladderId) {
   const { entries } = await readDocument(`ladders/${ladderId}`);
   return entries.map(({ id, points }) => [id, points]);
+}
+
+/** Creates a two-entry ladder on which the defender has disputed the challenger's win. */
+export async function createDisputedLadderMatch() {
+  const club = await createLadderClub(2);
+  const [defender, challenger] = club.players;
+  const challengeId = await createAcceptedChallenge(club.ladderId, challenger, defender);
+  const activityId = await logMatch(challenger, defender, { source: { type: 'challenge', challengeId } });
+
+  await defender.runCommand('disputeMatch', { activityId, revision: 1 });
+  return { ...club, defender, challenger, challengeId, activityId };
 }

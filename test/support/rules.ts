@@ -43,7 +43,7 @@ export function createRulesEnvironment(projectId = PROJECT_ID, rules = undefined
   };
 }
 
-export const { getClientFirestore, writeDocuments } = createRulesEnvironment();
+export const { getClientFirestore } = createRulesEnvironment();
 
 /** Resolves to true if the rules allow `request`, and to false if they deny it. */
 export async function isAllowed(request) {

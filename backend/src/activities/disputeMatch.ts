@@ -3,7 +3,7 @@ import {
   canDisputeMatch,
   type CommandInput,
   DomainError,
-  getDisputeDeadline,
+  DISPUTE_VOID_DELAY_MS,
 } from '@crosscourt/domain';
 
 import { getRequiredMatch, writeActivity } from './activityStore';
@@ -30,7 +30,8 @@ export async function disputeMatch(
     writeActivity(context, {
       ...activity,
       status: 'disputed',
-      deadline: getDisputeDeadline(activity, now),
+      // A ladder match waits for an admin.
+      deadline: adminIds.length > 0 ? null : now + DISPUTE_VOID_DELAY_MS,
       match: { ...activity.match, dispute: { userId, reason: input.reason } },
     });
 

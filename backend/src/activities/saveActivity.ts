@@ -42,17 +42,15 @@ async function prepareWrite(
 export async function saveActivity(
   commandContext: CommandContext,
   input: CommandInput<'saveActivity'>,
-): Promise<void> {
-  const { userId, now } = commandContext;
+): Promise<Activity | null> {
+  const { userId, now, collections } = commandContext;
+  const activityRef = collections.activities.doc(input.activityId);
   if (isStartInFuture(input.start, now)) {
     throw new DomainError('start_in_future', `start ${input.start} is later than now ${now}`);
   }
 
   await runTransaction(commandContext, async (context) => {
-    const previous = await getDocument(
-      context.transaction,
-      context.collections.activities.doc(input.activityId),
-    );
+    const previous = await getDocument(context.transaction, activityRef);
 
     const isRepeat = previous?.ownerId === userId && previous.editedAt >= input.editedAt;
     if (isRepeat) return;
@@ -67,4 +65,5 @@ export async function saveActivity(
     removeOutdatedData?.();
     writeChanges();
   });
+  return (await activityRef.get()).data() ?? null;
 }

@@ -13,7 +13,13 @@ import {
 } from '../common';
 import { getPlayerIds } from './lineup';
 import { getScoreWinner, validatePartialScore, validateScore } from './score';
-import { ACTIVITY_TYPES, MATCH_COMPLETIONS, type MatchLineup, type MatchOutcome } from './types';
+import {
+  type Activity,
+  ACTIVITY_TYPES,
+  MATCH_COMPLETIONS,
+  type MatchLineup,
+  type MatchOutcome,
+} from './types';
 
 const MAX_DISPUTE_REASON_LENGTH = 500;
 
@@ -102,7 +108,8 @@ export type ActivityInput = z.output<typeof activityInputSchema>;
 const matchRevisionSchema = z.object({ activityId: idSchema, revision: z.int() });
 
 export const activityCommands = {
-  saveActivity: { input: activityInputSchema },
+  /** Returns the stored activity, or null if it was deleted in the meantime. */
+  saveActivity: { input: activityInputSchema, output: z.custom<Activity | null>() },
   deleteActivity: { input: z.object({ activityId: idSchema }) },
   confirmMatch: { input: matchRevisionSchema },
   disputeMatch: {

@@ -4,7 +4,7 @@ import { getPlayerSide, type MatchTeams } from './lineup';
 import type { Activity, MatchActivity } from './types';
 
 export const AUTO_CONFIRM_DELAY_MS = 72 * HOUR_MS;
-const DISPUTE_VOID_DELAY_MS = 7 * DAY_MS;
+export const DISPUTE_VOID_DELAY_MS = 7 * DAY_MS;
 
 export function isUnconfirmed({ status }: Pick<Activity, 'status'>): boolean {
   return status === 'pending' || status === 'disputed';
@@ -42,9 +42,4 @@ export function assertMatchAnswerable(activity: Activity, revision: number, now:
       `activity ${activity.id} is at revision ${activity.revision}, not ${revision}`,
     );
   }
-}
-
-/** Returns when a match disputed at `now` becomes void. A ladder match waits for an admin instead. */
-export function getDisputeDeadline(activity: Activity, now: Instant): Instant | null {
-  return activity.ladderId === null ? now + DISPUTE_VOID_DELAY_MS : null;
 }

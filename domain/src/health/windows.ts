@@ -1,5 +1,6 @@
+import { getActivityEnd } from '../activities/duplicates';
 import type { ActivitySummary } from '../activities';
-import { DAY_MS, type Instant, MINUTE_MS, sortByKey } from '../common';
+import { DAY_MS, type Instant, sortByKey } from '../common';
 import type { HealthWindow, SyncableActivity } from './types';
 
 /** Health Connect serves 30 days of history without an additional permission. */
@@ -9,7 +10,7 @@ export const HEALTH_SYNC_DAY_COUNT = 30;
 const LATE_SAMPLE_ALLOWANCE_MS = 3 * DAY_MS;
 
 export function getHealthWindow({ start, durationMin }: Omit<SyncableActivity, 'id'>): HealthWindow {
-  return { start, end: start + durationMin * MINUTE_MS };
+  return { start, end: getActivityEnd({ start, durationMin }) };
 }
 
 /** Returns the share of `sample`, from 0 to 1, that lies in `window`. The window excludes its end. */

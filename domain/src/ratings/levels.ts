@@ -3,7 +3,7 @@ import { z } from 'zod';
 export const MIN_RATING = 1;
 export const MAX_RATING = 7;
 
-const LEVEL_MESSAGE = 'Choose a level from 1.0 to 7.0.';
+export const INVALID_LEVEL_MESSAGE = 'Choose a level from 1.0 to 7.0.';
 
 export function roundRating(rating: number): number {
   // toPrecision removes binary representation error, so that 3.425 rounds up like 3.575 does.
@@ -11,9 +11,9 @@ export function roundRating(rating: number): number {
 }
 
 export const levelSchema = z
-  .number(LEVEL_MESSAGE)
-  .min(MIN_RATING, LEVEL_MESSAGE)
-  .max(MAX_RATING, LEVEL_MESSAGE)
+  .number(INVALID_LEVEL_MESSAGE)
+  .min(MIN_RATING, INVALID_LEVEL_MESSAGE)
+  .max(MAX_RATING, INVALID_LEVEL_MESSAGE)
   .overwrite(roundRating);
 
 /** Parses a typed level, which may use a decimal comma. Returns null if it is not a valid level. */

@@ -11,7 +11,7 @@ import { removeDuplicates, sortByKey, type Sport } from '../common';
 const DIFFERENCE_FIELDS = ['setDifference', 'gameDifference'] as const;
 type DifferenceField = (typeof DIFFERENCE_FIELDS)[number];
 
-export type StandingTiebreak = DifferenceField | 'headToHead' | 'seed';
+type StandingTiebreak = DifferenceField | 'headToHead' | 'seed';
 
 export interface StandingRow extends EntryRecord {
   /** The criterion that fixed this row's position among entries with as many wins. Null without a tie. */

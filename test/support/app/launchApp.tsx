@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, cleanup, configure, render, screen } from '@testing-library/react-native';
 import { deleteApp } from 'firebase/app';
 import { signInWithEmailAndPassword } from 'firebase/auth';
-import { setLogLevel, terminate } from 'firebase/firestore';
+import { terminate } from 'firebase/firestore';
 
 import { connectEmulators } from '../../../dev/connectEmulators';
 import { LOOPBACK_HOST } from '../../../dev/environment';
@@ -11,7 +11,10 @@ import { createFakeDevice } from '../../fakes/fakeDevice';
 import { TEST_PASSWORD } from '../server';
 
 configure({ asyncUtilTimeout: 15_000 });
-setLogLevel('silent');
+
+// The Firestore emulator occasionally corrupts a gRPC listen stream ("Received message larger than max"),
+// after which the SDK's Node build waits a minute before it reconnects.
+jest.retryTimes(1, { logErrorsBeforeRetry: true });
 
 let runningFirebase = null;
 

@@ -7,6 +7,7 @@ import {
   waitUntil,
 } from '../support/app/interactions';
 import { killApp, launchApp } from '../support/app/launchApp';
+import { createAcceptedChallenge, createDisputedLadderMatch, createLadderClub } from '../support/ladders';
 import { createOpponents, logMatch, readActivity } from '../support/matches';
 import { connectPlayers, createPlayer, readCollection } from '../support/server';
 
@@ -92,6 +93,31 @@ it('disputes a score with a reason', async () => {
   await pressElement('Dispute score');
 
   expect(await findElement(/“It was 7–5”/)).toBeOnTheScreen();
+});
+
+it('lets the organiser uphold a disputed ladder match', async () => {
+  const { admin, activityId } = await createDisputedLadderMatch();
+  await launchApp({ player: admin, link: { type: 'match', id: activityId } });
+
+  await pressElement('Settle dispute', 'Uphold the score');
+
+  expect(await findElement('CONFIRMED')).toBeOnTheScreen();
+});
+
+it('preselects the accepted challenge between the chosen players', async () => {
+  const {
+    players: [defender, challenger],
+    ladderId,
+  } = await createLadderClub(2);
+  await createAcceptedChallenge(ladderId, challenger, defender);
+  await launchApp({ player: challenger });
+
+  await pressElement('Log activity', 'Search for your opponent', 'Player1 Test');
+  await enterScore('6-4');
+  await findElement('Counts for Club ladder');
+  await pressElement('Save and send to Player1');
+
+  expect((await waitForUploadedActivity(challenger)).ladderId).toBe(ladderId);
 });
 
 it('corrects an unconfirmed score', async () => {

@@ -1,7 +1,7 @@
 import { signInWithEmailAndPassword } from 'firebase/auth';
 
 import { readLatestSignInCode } from '../../dev/mailbox';
-import { changeValue, findElement, pressElement, typeText, waitUntil } from '../support/app/interactions';
+import { findElement, pressElement, typeText, waitUntil } from '../support/app/interactions';
 import { killApp, launchApp } from '../support/app/launchApp';
 import { createOpponents, playMatch } from '../support/matches';
 import { createEmail, createPlayer, createTestContext, readDocument, TEST_PASSWORD } from '../support/server';
@@ -25,7 +25,7 @@ async function signUpWithPassword() {
 async function completeOnboarding() {
   await typeText('Your name', '  Alex   Moreau ');
   await pressElement('Continue', 'Padel', 'Continue');
-  await changeValue('Padel level', 4.2);
+  await typeText('Padel level as a number', '4,2');
   await pressElement('Continue', 'Start playing');
 }
 

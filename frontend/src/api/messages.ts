@@ -56,6 +56,7 @@ export function getUnplayedProposalsSpec(
     ],
     order: [['start', 'asc']],
     limit: 10,
+    cacheName: state,
   };
 }
 

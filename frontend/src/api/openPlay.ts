@@ -44,6 +44,7 @@ export function getUserSessionsSpec(
     ],
     order: [['start', 'asc']],
     limit: 12,
+    cacheName: field,
   };
 }
 

@@ -1,5 +1,8 @@
 import type { OrderByDirection, WhereFilterOp } from 'firebase/firestore';
 
+/** Firestore's limit on the values of an `in` filter. */
+export const MAX_IN_FILTER_LENGTH = 30;
+
 /** A spec is plain JSON, so it also serves as the key of its result in the query cache. */
 export interface DocumentSpec<Data> {
   path: string;
@@ -14,6 +17,8 @@ export interface ListSpec<Item> {
   /** Values of the `order` fields after which the list starts. */
   startAfter?: unknown[];
   limit: number;
+  /** Replaces the spec as the cache key if a filter moves with the date, so that yesterday's result shows offline. */
+  cacheName?: string;
   /** Never set. It ties the spec to the type of its documents. */
   itemType?: Item;
 }
@@ -24,6 +29,6 @@ export function isListSpec(spec: QuerySpec): spec is ListSpec<unknown> {
   return 'limit' in spec;
 }
 
-export function getQueryKey(spec: QuerySpec): [QuerySpec] {
-  return [spec];
+export function getQueryKey(spec: QuerySpec): [{ path: string; cacheName?: string }] {
+  return isListSpec(spec) && spec.cacheName ? [{ path: spec.path, cacheName: spec.cacheName }] : [spec];
 }

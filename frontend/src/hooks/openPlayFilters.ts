@@ -35,7 +35,7 @@ function getDayRange(firstDay: Date | Instant, dayCount: number): StartRange {
   return { from: from.getTime(), until: addDays(from, dayCount).getTime() };
 }
 
-/** Returns whole local days, so that the query and its cached result stay the same all day. */
+/** Returns whole local days, so that the listener stays the same all day. */
 export function getStartRange(date: SessionFilters['date'], now: Instant): StartRange {
   switch (date) {
     case 'today':

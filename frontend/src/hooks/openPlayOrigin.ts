@@ -35,6 +35,7 @@ export function useDistanceOrigin({ canPrompt }: { canPrompt: boolean }): Distan
     enabled: canPrompt && isFocused,
     staleTime: POSITION_STALE_TIME_MS,
     networkMode: 'always',
+    meta: { isMemoryOnly: true },
   });
 
   return {

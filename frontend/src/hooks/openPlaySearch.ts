@@ -1,4 +1,4 @@
-import { convertToKm, filterSessions, type OpenSession } from '@crosscourt/domain';
+import { convertToKm, filterSessions, getCoveringCells, type OpenSession } from '@crosscourt/domain';
 import { useEffect } from 'react';
 
 import { getStartRange, type SessionFilters } from './openPlayFilters';
@@ -25,7 +25,11 @@ export function useSessionSearch(filters: SessionFilters, origin: DistanceOrigin
     center && maxDistance !== null ? { center, radiusKm: convertToKm(maxDistance, distanceUnit) } : null;
   const isOriginPending = center === null && origin.position === undefined;
 
-  const query = useLiveList(isOriginPending ? null : getSessionSearchSpec(getStartRange(date, now), area));
+  const spec = {
+    ...getSessionSearchSpec(getStartRange(date, now), area),
+    cacheName: `${date}/${area ? getCoveringCells(area).join() : 'anywhere'}`,
+  };
+  const query = useLiveList(isOriginPending ? null : spec);
   const sessions =
     query.data && filterSessions(query.data, { sport, area, level, viewerRatings, blockedIds }, now);
 

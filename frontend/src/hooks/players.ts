@@ -1,10 +1,13 @@
 import {
   getOpponentIds,
+  getSearchPrefix,
+  type Membership,
   isNameMatch,
   removeDuplicates,
   splitIntoChunks,
   type User,
 } from '@crosscourt/domain';
+import { useEffect } from 'react';
 
 import { FORM_HISTORY_LENGTH, useRecentActivities } from './activities';
 import { useOwnMemberships } from './groups';
@@ -12,11 +15,12 @@ import { useDebouncedValue } from './useDebouncedValue';
 import { type ListState, useLiveList, useLiveLists } from './useLiveQuery';
 import { useConnections, useUsers } from './users';
 import { getGroupMembersSpec, getMembershipsAmongSpec } from '../api/groups';
+import { MAX_IN_FILTER_LENGTH } from '../api/querySpecs';
 import { getUserSearchSpec } from '../api/users';
 import { useUserId } from '../context/AccountContext';
 
-/** Firestore's limit on the values of an `in` filter. */
-const MAX_IN_FILTER_LENGTH = 30;
+/** A search that has found no member among this many matching players stops reading further pages. */
+const MAX_SCANNED_PLAYER_COUNT = 320;
 
 /** Returns recent opponents, then recent partners, then contacts, without the viewer or blocked players. */
 export function useKnownPlayerIds(): string[] {
@@ -37,13 +41,34 @@ export function usePlayerSearch(searchText: string): ListState<User> {
   return { ...query, data: query.data?.filter((user) => isNameMatch(user.name, searchText)) };
 }
 
-/** Returns those of `userIds` who belong to at least one of `groupIds`. */
-export function useMemberIdsAmong(groupIds: readonly string[], userIds: readonly string[]): string[] {
-  const chunks = splitIntoChunks(userIds, MAX_IN_FILTER_LENGTH);
-  const { data: memberships = [] } = useLiveLists(
+/** Returns the memberships of `groupIds` whose player matches `searchText`. */
+function useMemberSearch(groupIds: readonly string[], searchText: string): ListState<Membership> {
+  // Memberships hold no names, so the search finds players first and then their memberships.
+  const playersQuery = usePlayerSearch(groupIds.length > 0 ? searchText : '');
+  const playerIds = playersQuery.data?.map((user) => user.id) ?? [];
+  const chunks = splitIntoChunks(playerIds, MAX_IN_FILTER_LENGTH);
+  const membershipsQuery = useLiveLists(
     groupIds.flatMap((groupId) => chunks.map((chunk) => getMembershipsAmongSpec(groupId, chunk))),
   );
-  return userIds.filter((userId) => memberships.some((membership) => membership.userId === userId));
+
+  const needsNextPage = membershipsQuery.data?.length === 0 && playerIds.length < MAX_SCANNED_PLAYER_COUNT;
+  useEffect(() => {
+    if (needsNextPage) playersQuery.loadMore();
+  });
+
+  return {
+    ...playersQuery,
+    data: playersQuery.data && membershipsQuery.data,
+    error: playersQuery.error ?? membershipsQuery.error,
+  };
+}
+
+/** Returns a group's memberships: all of them in pages, or those of the players matching `searchText`. */
+export function useGroupMemberships(groupId: string, searchText: string): ListState<Membership> {
+  const isSearching = getSearchPrefix(searchText) !== null;
+  const allMembersQuery = useLiveList(isSearching ? null : getGroupMembersSpec(groupId));
+  const foundMembersQuery = useMemberSearch([groupId], searchText);
+  return isSearching ? foundMembersQuery : allMembersQuery;
 }
 
 /**
@@ -59,30 +84,14 @@ export function useConnectedPlayerIds(
   const groupIds = useOwnMemberships().data?.map(({ groupId }) => groupId) ?? [];
   const knownUsers = useUsers([...preferredIds, ...useKnownPlayerIds()]);
 
-  const { data: foundUsers = [], loadMore } = usePlayerSearch(searchText);
-  const foundMemberIds = useMemberIdsAmong(
-    groupIds,
-    foundUsers.map((user) => user.id),
-  );
+  const { data: foundMembers = [], loadMore } = useMemberSearch(groupIds, searchText);
   const { data: firstMembers = [] } = useLiveLists(
     searchText.trim() === '' ? groupIds.map(getGroupMembersSpec) : [],
   );
 
   const playerIds = removeDuplicates([
     ...knownUsers.flatMap((user) => (user && isNameMatch(user.name, searchText) ? [user.id] : [])),
-    ...foundMemberIds,
-    ...firstMembers.map((membership) => membership.userId),
+    ...[...foundMembers, ...firstMembers].map((membership) => membership.userId),
   ]);
   return { playerIds: playerIds.filter((id) => id !== viewerId && !blockedIds.includes(id)), loadMore };
-}
-
-/** Returns the ids of a group's members: all of them in pages, or those matching `searchText`. */
-export function useGroupMemberSearch(groupId: string, searchText: string): ListState<string> {
-  const isSearching = searchText.trim() !== '';
-  const membersQuery = useLiveList(isSearching ? null : getGroupMembersSpec(groupId));
-  const searchQuery = usePlayerSearch(searchText);
-  const foundMemberIds = useMemberIdsAmong([groupId], searchQuery.data?.map((user) => user.id) ?? []);
-
-  if (isSearching) return { ...searchQuery, data: searchQuery.data && foundMemberIds };
-  return { ...membersQuery, data: membersQuery.data?.map((membership) => membership.userId) };
 }

@@ -6,6 +6,8 @@ import { type DocumentSpec, getQueryKey, type ListSpec, type QuerySpec } from '.
 import { subscribeToSpec } from '../api/subscribeToSpec';
 import { ScreenFocusContext } from '../context/ScreenFocusContext';
 import { useServices } from '../context/ServicesContext';
+import { findListedDocument } from '../offline/findListedDocument';
+import { getErrorCode } from '../utils/errorMessages';
 
 export interface QueryState<Data> {
   /** Undefined until it has loaded. After an error it keeps its last value, unless access was denied. */
@@ -75,10 +77,18 @@ function useLiveResults(
   return { results, error: Object.values(errors).find(Boolean) ?? null, refetch };
 }
 
-/** Follows one document. `data` is null if the document does not exist. A null spec loads nothing. */
+/**
+ * Follows one document. `data` is null if the document does not exist, and a null spec loads nothing.
+ * Until the first snapshot, a cached list supplies the document, so that any listed row opens offline.
+ */
 export function useLiveDocument<Data>(spec: DocumentSpec<Data> | null): QueryState<Data | null> {
   const { results, ...state } = useLiveResults(spec ? [spec] : []);
-  return { ...state, data: results[0] as Data | null | undefined };
+  const queryClient = useQueryClient();
+
+  const needsListedCopy =
+    spec && results[0] === undefined && getErrorCode(state.error) !== 'permission_denied';
+  const data = needsListedCopy ? findListedDocument(queryClient, spec.path) : results[0];
+  return { ...state, data: data as Data | null | undefined };
 }
 
 /** Follows a list. `loadMore` doubles its length, which keeps the reads proportional to the rows shown. */

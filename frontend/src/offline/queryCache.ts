@@ -51,7 +51,9 @@ export function persistQueryCache(queryClient: QueryClient, userId: string): [()
   );
   const unsubscribe = persistQueryClientSubscribe({
     ...options,
-    dehydrateOptions: { shouldDehydrateQuery: ({ state }) => state.data !== undefined },
+    dehydrateOptions: {
+      shouldDehydrateQuery: ({ state, meta }) => state.data !== undefined && !meta?.isMemoryOnly,
+    },
   });
 
   function stopPersisting(): void {

@@ -2,7 +2,7 @@ import type { Sport } from '@crosscourt/domain';
 import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 
-import { useGroupMemberSearch } from '../../hooks/players';
+import { useGroupMemberships } from '../../hooks/players';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Row } from '../Layout';
@@ -41,11 +41,12 @@ export function MemberPickerSheet({
   const closeSheet = useCloseSheet();
   const [searchText, setSearchText] = useState('');
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
-  const membersQuery = useGroupMemberSearch(groupId, searchText);
+  const membersQuery = useGroupMemberships(groupId, searchText);
+  const memberIds = membersQuery.data?.map((membership) => membership.userId);
   const submission = useMutation({ mutationFn: () => onSubmit(selectedIds), onSuccess: closeSheet });
 
   const unselectedIds =
-    membersQuery.data?.filter((id) => !unavailableIds.includes(id) && !selectedIds.includes(id)) ?? [];
+    memberIds?.filter((id) => !unavailableIds.includes(id) && !selectedIds.includes(id)) ?? [];
   const canSubmit =
     requiredCount === undefined ? selectedIds.length > 0 : selectedIds.length === requiredCount;
 
@@ -69,7 +70,7 @@ export function MemberPickerSheet({
   return (
     <ListSheet
       title={title}
-      query={{ ...membersQuery, data: membersQuery.data?.map((id) => ({ id })) }}
+      query={{ ...membersQuery, data: memberIds?.map((id) => ({ id })) }}
       header={
         <>
           <SearchField label="Search members" value={searchText} onChangeText={setSearchText} />

@@ -1,6 +1,14 @@
-import { MAX_RATING, MIN_RATING, roundRating, type Sport, SPORT_NAMES } from '@crosscourt/domain';
+import {
+  INVALID_LEVEL_MESSAGE,
+  MAX_RATING,
+  MIN_RATING,
+  parseLevel,
+  roundRating,
+  type Sport,
+  SPORT_NAMES,
+} from '@crosscourt/domain';
 import Slider from '@react-native-community/slider';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
 import { createThemedStyles, useTheme } from '../../context/ThemeContext';
@@ -9,10 +17,17 @@ import { RADII, SPACING, TOUCH_TARGET } from '../../theme/layout';
 import { AppText } from '../AppText';
 import { SportIcon } from '../artwork/SportIcon';
 import { Card } from '../Card';
+import { FieldError } from '../FieldError';
+import { ThemedTextInput } from '../ThemedTextInput';
+import { FONTS } from '../../theme/typography';
 import { Column, Row } from '../Layout';
 import { getLevelDescription, getLevelName } from './levelDescriptions';
 
 export const DEFAULT_LEVEL = 3;
+
+function formatLevel(level: number): string {
+  return Number.isInteger(level) ? level.toFixed(1) : String(level);
+}
 
 interface LevelCardProps {
   sport: Sport;
@@ -20,10 +35,21 @@ interface LevelCardProps {
   onChange: (level: number) => void;
 }
 
-/** A slider for a self-rated level, with a plain description of that level. */
+/** A self-rated level, set by slider or typed, with a plain description of that level. */
 export function LevelCard({ sport, level, onChange }: LevelCardProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
+  const [typedText, setTypedText] = useState<string | null>(null);
+
+  function changeTypedText(text: string): void {
+    setTypedText(text);
+    onChange(parseLevel(text) ?? level);
+  }
+
+  function changeSliderValue(value: number): void {
+    setTypedText(null);
+    onChange(roundRating(value));
+  }
 
   return (
     <Card>
@@ -35,8 +61,18 @@ export function LevelCard({ sport, level, onChange }: LevelCardProps): ReactElem
             {getLevelName(level)}
           </AppText>
         </Column>
-        <AppText variant="figureLarge">{level.toFixed(1)}</AppText>
+        <ThemedTextInput
+          aria-label={`${SPORT_NAMES[sport]} level as a number`}
+          value={typedText ?? formatLevel(level)}
+          onChangeText={changeTypedText}
+          onBlur={() => setTypedText(null)}
+          inputMode="decimal"
+          selectTextOnFocus
+          allowFontScaling={false}
+          style={styles.figure}
+        />
       </Row>
+      {typedText !== null && parseLevel(typedText) === null && <FieldError message={INVALID_LEVEL_MESSAGE} />}
       <View>
         <Slider
           accessibilityLabel={`${SPORT_NAMES[sport]} level`}
@@ -44,7 +80,7 @@ export function LevelCard({ sport, level, onChange }: LevelCardProps): ReactElem
           maximumValue={MAX_RATING}
           step={0.1}
           value={level}
-          onValueChange={(value) => onChange(roundRating(value))}
+          onValueChange={changeSliderValue}
           tapToSeek
           minimumTrackTintColor={SPORT_COLORS[sport]}
           maximumTrackTintColor={colors.borderStrong}
@@ -68,6 +104,15 @@ export function LevelCard({ sport, level, onChange }: LevelCardProps): ReactElem
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  figure: {
+    width: 76,
+    minHeight: TOUCH_TARGET,
+    padding: 0,
+    fontFamily: FONTS.figure,
+    fontSize: 40,
+    textAlign: 'right',
+    color: colors.text,
+  },
   slider: { height: TOUCH_TARGET, marginTop: -8 },
   description: {
     minHeight: 66,

@@ -50,7 +50,7 @@ export function useProposalAgenda(): Agenda {
   const userId = useUserId();
   const now = useNow();
   const openChallengeIds = useOwnOpenChallenges().data?.map(({ id }) => id) ?? [];
-  // Rounded to the day, so that the queries and their cached results stay the same until tomorrow.
+  // Rounded to the day, so that the listeners stay the same until tomorrow.
   const earliestStart = Math.floor(now / DAY_MS) * DAY_MS - SCORE_WINDOW_MS;
   const { data: accepted = [] } = useLiveList(getUnplayedProposalsSpec(userId, 'accepted', earliestStart));
   const { data: pending = [] } = useLiveList(getUnplayedProposalsSpec(userId, 'pending', earliestStart));

@@ -6,14 +6,10 @@ import { formatChallengeLabel } from './formatChallengeLabel';
 import { ChipSelect } from '../../components/Chip';
 import { FormTextField } from '../../components/FormTextField';
 import { ListCard } from '../../components/ListCard';
-import { ListRow } from '../../components/ListRow';
-import { DateTimeSheet } from '../../components/sheets/DateTimeSheet';
-import { useShowSheet } from '../../components/sheets/SheetHost';
+import { DateTimeRow } from '../../components/DateTimeRow';
 import { SportSelect } from '../../components/SportSelect';
 import { SwitchRow } from '../../components/SwitchRow';
 import { FORM_HISTORY_LENGTH, useRecentActivities } from '../../hooks/activities';
-import { useNow } from '../../hooks/useNow';
-import { formatDayAndTime } from '../../utils/formatDates';
 
 const RECENT_PLACE_COUNT = 4;
 
@@ -25,8 +21,6 @@ interface FieldProps {
 
 /** The sport, the time, and a switch for each of `challenges`. A chosen challenge fixes the sport. */
 export function MatchFields({ control, challenges }: FieldProps & { challenges: Challenge[] }): ReactElement {
-  const now = useNow();
-  const showSheet = useShowSheet();
   const { value: sport, onChange: changeSport } = useController({ control, name: 'sport' }).field;
   const { value: start, onChange: changeStart } = useController({ control, name: 'start' }).field;
   const { value: challengeId, onChange: changeChallengeId } = useController({
@@ -43,20 +37,12 @@ export function MatchFields({ control, challenges }: FieldProps & { challenges: 
     <>
       {challengeId === null && <SportSelect value={sport} onChange={changeSport} />}
       <ListCard>
-        <ListRow
-          icon="calendar-outline"
+        <DateTimeRow
           title="When"
-          value={formatDayAndTime(start, now)}
-          onPress={() =>
-            showSheet(
-              <DateTimeSheet
-                title="When do you want to play?"
-                direction="future"
-                initialValue={start}
-                onSubmit={changeStart}
-              />,
-            )
-          }
+          sheetTitle="When do you want to play?"
+          direction="future"
+          value={start}
+          onChange={changeStart}
         />
         {challenges.map((challenge) => (
           <SwitchRow

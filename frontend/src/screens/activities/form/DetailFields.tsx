@@ -9,12 +9,11 @@ import { FieldError } from '../../../components/FieldError';
 import { FormTextField } from '../../../components/FormTextField';
 import { ListCard } from '../../../components/ListCard';
 import { ListRow } from '../../../components/ListRow';
-import { DateTimeSheet } from '../../../components/sheets/DateTimeSheet';
+import { DateTimeRow } from '../../../components/DateTimeRow';
 import { Sheet } from '../../../components/sheets/Sheet';
 import { useCloseSheet, useShowSheet } from '../../../components/sheets/SheetHost';
 import { StepperRow } from '../../../components/StepperRow';
-import { useNow } from '../../../hooks/useNow';
-import { formatDayAndTime, formatDuration } from '../../../utils/formatDates';
+import { formatDuration } from '../../../utils/formatDates';
 
 const DURATION_OPTIONS = [30, 45, 60, 90, 120, 150, 180].map((minutes) => ({
   value: minutes,
@@ -57,7 +56,6 @@ function DurationSheet({
 }
 
 export function DetailFields({ control }: { control: Control<ActivityFormValues> }): ReactElement {
-  const now = useNow();
   const showSheet = useShowSheet();
   const {
     field: { value: start, onChange: changeStart },
@@ -71,20 +69,12 @@ export function DetailFields({ control }: { control: Control<ActivityFormValues>
   return (
     <>
       <ListCard>
-        <ListRow
-          icon="calendar-outline"
+        <DateTimeRow
           title="Start"
-          value={formatDayAndTime(start, now)}
-          onPress={() =>
-            showSheet(
-              <DateTimeSheet
-                title="When did you start?"
-                direction="past"
-                initialValue={start}
-                onSubmit={changeStart}
-              />,
-            )
-          }
+          sheetTitle="When did you start?"
+          direction="past"
+          value={start}
+          onChange={changeStart}
         />
         <ListRow
           icon="time-outline"

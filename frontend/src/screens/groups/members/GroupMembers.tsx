@@ -10,7 +10,7 @@ import { PagedList } from '../../../components/screen/PagedList';
 import { SearchField } from '../../../components/SearchField';
 import { useShowSheet } from '../../../components/sheets/SheetHost';
 import { EmptyState } from '../../../components/states/EmptyState';
-import { useGroupMemberships } from '../../../hooks/groupMembers';
+import { useGroupMemberships } from '../../../hooks/players';
 
 export function GroupMembers({ group, isAdmin }: { group: Group; isAdmin: boolean }): ReactElement {
   const showSheet = useShowSheet();

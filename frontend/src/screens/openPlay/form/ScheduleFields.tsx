@@ -7,13 +7,10 @@ import { type Control, useController } from 'react-hook-form';
 import type { SessionFormValues } from './formValues';
 import { FieldError } from '../../../components/FieldError';
 import { ListCard } from '../../../components/ListCard';
-import { ListRow } from '../../../components/ListRow';
-import { DateTimeSheet } from '../../../components/sheets/DateTimeSheet';
-import { useShowSheet } from '../../../components/sheets/SheetHost';
+import { DateTimeRow } from '../../../components/DateTimeRow';
 import { StepperRow } from '../../../components/StepperRow';
 import { SwitchRow } from '../../../components/SwitchRow';
-import { useNow } from '../../../hooks/useNow';
-import { formatDate, formatDayAndTime, formatTime } from '../../../utils/formatDates';
+import { formatDate, formatTime } from '../../../utils/formatDates';
 
 const DEFAULT_WEEK_COUNT = 4;
 
@@ -24,33 +21,21 @@ export function ScheduleFields({
   control: Control<SessionFormValues>;
   canRepeat: boolean;
 }): ReactElement {
-  const now = useNow();
-  const showSheet = useShowSheet();
   const {
     field: { value: start, onChange: changeStart },
     fieldState: { error: startError },
   } = useController({ control, name: 'details.start' });
   const { value: weekCount, onChange: changeWeekCount } = useController({ control, name: 'weekCount' }).field;
 
-  function chooseStart(): void {
-    showSheet(
-      <DateTimeSheet
-        title="When do you start?"
-        direction="future"
-        initialValue={start}
-        onSubmit={changeStart}
-      />,
-    );
-  }
-
   return (
     <>
       <ListCard>
-        <ListRow
-          icon="calendar-outline"
+        <DateTimeRow
           title="Start"
-          value={formatDayAndTime(start, now)}
-          onPress={chooseStart}
+          sheetTitle="When do you start?"
+          direction="future"
+          value={start}
+          onChange={changeStart}
         />
         {canRepeat && (
           <SwitchRow

@@ -1,7 +1,7 @@
 import { defineConfig } from '@playwright/test';
-import which from 'which';
 
 import { BROWSER_PREVIEW_URL } from './dev/environment';
+import { CHROMIUM_OPTIONS } from './test/browser/chromium';
 
 export default defineConfig({
   timeout: 120_000,
@@ -16,10 +16,7 @@ export default defineConfig({
     locale: 'en-GB',
     permissions: ['clipboard-read', 'clipboard-write'],
     contextOptions: { reducedMotion: 'reduce' },
-    launchOptions: {
-      executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
-      args: ['--disable-gpu', '--disable-quic'],
-    },
+    launchOptions: CHROMIUM_OPTIONS,
   },
   projects: [
     { name: 'journeys', testDir: 'test/browser/journeys' },

@@ -22,10 +22,10 @@ import { createFakePushService } from '../fakes/fakePushService';
 // BottomSheetTextInput calls this on blur, and react-native-web does not implement it.
 Object.assign(TextInput.State, { currentlyFocusedInput: () => null });
 
-// A phone draws neither scrollbars nor an outline around a focused field.
+// As on a phone: no scrollbars, no outline around a focused field, and a white thumb on a switch that is on.
 document.head.insertAdjacentHTML(
   'beforeend',
-  '<style>*{scrollbar-width:none}input,textarea{outline:none}</style>',
+  '<style>*{scrollbar-width:none}input,textarea{outline:none}div:has(+[role=switch]){background:#fff!important}</style>',
 );
 
 const host = process.env.EXPO_PUBLIC_EMULATOR_HOST ?? LOOPBACK_HOST;

@@ -18,9 +18,14 @@ function downloadFile(fileName: string, url: string): void {
 /** Opens the link in the address bar once, so that a reload starts on Home as a relaunch does. */
 export const previewIncomingLinks: IncomingLinks = {
   subscribe(listener) {
-    listener(window.location.href);
-    window.history.replaceState(null, '', '/');
-    return () => undefined;
+    function reportAddress(): void {
+      listener(window.location.href);
+      window.history.replaceState(null, '', '/');
+    }
+
+    reportAddress();
+    window.addEventListener('popstate', reportAddress);
+    return () => window.removeEventListener('popstate', reportAddress);
   },
 };
 

@@ -41,4 +41,6 @@ test('signing in and onboarding', async ({ page }) => {
   await captureScreen(page, 'home-new-player', 'Add who you play with');
   await pressElement(page, 'Notifications');
   await captureScreen(page, 'notifications-empty', 'Nothing new');
+  await pressElement(page, 'Back', 'Groups tab');
+  await captureScreen(page, 'groups-empty', 'Find a group');
 });

@@ -1,4 +1,4 @@
-import { indexes, fieldOverrides } from '../../firestore.indexes.json';
+import { fieldOverrides, indexes } from '../../firestore.indexes.json';
 import { LOOPBACK_HOST, PORTS, PROJECT_ID } from '../environment';
 import { findMissingIndexes, type Index, type IndexField } from './findMissingIndexes';
 

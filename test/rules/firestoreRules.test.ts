@@ -11,7 +11,6 @@ import {
   where,
 } from 'firebase/firestore';
 
-import { isAllowed } from '../support/rules';
 import {
   DOCUMENTS,
   getClientFirestore,
@@ -23,6 +22,7 @@ import {
   SIGNED_IN,
   writeDocuments,
 } from './club';
+import { isAllowed } from '../support/rules';
 
 const SETTINGS_PATH = 'users/owner/private/settings';
 const NOTE_PATH = 'users/owner/notes/n';

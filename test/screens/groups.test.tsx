@@ -1,7 +1,7 @@
 import { formatInviteCode } from '@crosscourt/domain';
 import { screen } from '@testing-library/react-native';
-import QRCode from 'react-native-qrcode-svg';
 
+import { QrCode } from '../../frontend/src/components/QrCode';
 import { findElement, hasElement, pressElement, typeText } from '../support/app/interactions';
 import { launchApp } from '../support/app/launchApp';
 import { createClub, createUniqueWord, readContactStatuses, readRole } from '../support/groups';
@@ -63,7 +63,7 @@ describe('groups', () => {
     await pressElement('Groups tab', 'Test Club', 'Invite players', 'Share invite');
 
     const expectedUrl = `https://crosscourt.test/link/invite/${code}`;
-    expect(screen.UNSAFE_getByType(QRCode).props.value).toBe(expectedUrl);
+    expect(screen.UNSAFE_getByType(QrCode).props.value).toBe(expectedUrl);
     expect(app.services.sharing.shareText).toHaveBeenCalledWith(expect.stringContaining(expectedUrl));
   });
 

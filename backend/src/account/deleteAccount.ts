@@ -1,9 +1,9 @@
 import { DomainError, MINUTE_MS, SECOND_MS } from '@crosscourt/domain';
 
+import { eraseAccount } from './eraseAccount';
 import { getAccountStates } from '../core/accountState';
 import type { CommandContext } from '../core/context';
 import { logError } from '../core/logging';
-import { eraseAccount } from './eraseAccount';
 
 const MAX_SIGN_IN_AGE_MS = 10 * MINUTE_MS;
 

@@ -1,7 +1,7 @@
+import { eraseAccount } from './eraseAccount';
 import { getAccountStates } from '../core/accountState';
 import type { ServerContext } from '../core/context';
 import { processInPages } from '../core/processInPages';
-import { eraseAccount } from './eraseAccount';
 
 export function resumeAccountDeletions(context: ServerContext): Promise<void> {
   const pendingQuery = getAccountStates(context).where('isDeletionPending', '==', true);

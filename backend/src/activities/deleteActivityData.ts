@@ -1,9 +1,9 @@
 import { isActivityOverdue, isMatchActivity, isUnconfirmed } from '@crosscourt/domain';
 
-import { runTransaction, type ServerContext } from '../core/context';
-import { deleteDocuments, getDocument } from '../core/documents';
 import { finalizeMatch } from './finalizeMatch';
 import { voidMatch } from './voidMatch';
+import { runTransaction, type ServerContext } from '../core/context';
+import { deleteDocuments, getDocument } from '../core/documents';
 
 function settleUnconfirmedMatch(
   serverContext: ServerContext,

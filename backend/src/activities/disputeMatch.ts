@@ -2,8 +2,8 @@ import {
   assertMatchAnswerable,
   canDisputeMatch,
   type CommandInput,
-  DomainError,
   DISPUTE_VOID_DELAY_MS,
+  DomainError,
 } from '@crosscourt/domain';
 
 import { getRequiredMatch, writeActivity } from './activityStore';

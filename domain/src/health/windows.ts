@@ -1,5 +1,5 @@
-import { getActivityEnd } from '../activities/duplicates';
 import type { ActivitySummary } from '../activities';
+import { getActivityEnd } from '../activities/duplicates';
 import { DAY_MS, type Instant, sortByKey } from '../common';
 import type { HealthWindow, SyncableActivity } from './types';
 

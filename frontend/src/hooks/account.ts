@@ -1,5 +1,6 @@
 import { useCallback, useEffect, useState } from 'react';
 
+import { type Mutation, useOnlineMutation } from './useOnlineMutation';
 import { fetchDataExport } from '../api/account';
 import {
   type AccountEmail,
@@ -13,7 +14,6 @@ import { useUserId } from '../context/AccountContext';
 import { useServices } from '../context/ServicesContext';
 import { deleteAccountStorage } from '../offline/deleteAccountStorage';
 import { showErrorToast, showToast } from '../utils/feedback';
-import { type Mutation, useOnlineMutation } from './useOnlineMutation';
 
 /** Returns null until Auth has restored the sign-in. */
 export function useAccountEmail(): AccountEmail | null {

@@ -4,6 +4,7 @@ import { useEffect, useEffectEvent } from 'react';
 
 import { useOnlineMutation } from './useOnlineMutation';
 import { getQueryKey, type ListSpec } from '../api/querySpecs';
+import { OUTBOX_KEY_PREFIX } from '../offline/outboxKeys';
 import { showErrorToast } from '../utils/feedback';
 
 /** The state of an item that the server has not acknowledged. */
@@ -33,7 +34,7 @@ export function useFeedOutbox<Item extends { id: string }>(
 ): Outbox<Item> {
   const queryClient = useQueryClient();
   const listKey = getQueryKey(spec);
-  const outboxKey = ['feedOutbox', spec];
+  const outboxKey = [OUTBOX_KEY_PREFIX, spec];
   const { data: listedItems = [] } = useQuery<Item[]>({ queryKey: listKey, queryFn: skipToken });
   const { data: outboxItems = [] } = useQuery<Item[]>({ queryKey: outboxKey, queryFn: skipToken });
 

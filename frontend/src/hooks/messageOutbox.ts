@@ -1,10 +1,4 @@
-import {
-  extractLinks,
-  type Message,
-  type MessageTarget,
-  SECOND_MS,
-  type TextWithLinks,
-} from '@crosscourt/domain';
+import { extractLinks, type Message, type MessageTarget, type TextWithLinks } from '@crosscourt/domain';
 import {
   type QueryClient,
   skipToken,
@@ -20,11 +14,12 @@ import { useIsOnline } from './useNetwork';
 import { runCommand } from '../api/commands';
 import { useUserId } from '../context/AccountContext';
 import { useServices } from '../context/ServicesContext';
+import { OUTBOX_KEY_PREFIX } from '../offline/outboxKeys';
 import { getErrorMessage } from '../utils/errorMessages';
 import { showToast } from '../utils/feedback';
 
 /** The outbox is an entry of the persisted query cache, so it outlives a screen and a restart of the app. */
-const OUTBOX_KEY = ['outbox'];
+const OUTBOX_KEY = [OUTBOX_KEY_PREFIX, 'messages'];
 
 /** A message written on this phone that no snapshot has shown yet. */
 interface OutboxItem extends Message {
@@ -98,8 +93,6 @@ export function useMessageSender(threadId: string): MessageSender {
     mutationKey: OUTBOX_KEY,
     // Mutations with the same scope run one at a time, which keeps a thread's messages in order.
     scope: { id: threadId },
-    // With the default of 0, a pending mutation whose screen has closed polls for its own removal.
-    gcTime: SECOND_MS,
     mutationFn: ({ id, target, text, links }: OutboxItem) =>
       runCommand(firebase, 'sendMessage', { messageId: id, target, text, links }),
     onSuccess: ({ createdAt }, { id }) =>

@@ -1,8 +1,8 @@
 import {
   getOpponentIds,
   getSearchPrefix,
-  type Membership,
   isNameMatch,
+  type Membership,
   removeDuplicates,
   splitIntoChunks,
   type User,

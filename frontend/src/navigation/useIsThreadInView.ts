@@ -2,8 +2,8 @@ import { type AppLink, getDirectThreadId } from '@crosscourt/domain';
 import { useNavigation } from '@react-navigation/native';
 import { focusManager } from '@tanstack/react-query';
 
-import { useUserId } from '../context/AccountContext';
 import type { RootRoutes } from './routes';
+import { useUserId } from '../context/AccountContext';
 
 /** Returns a function that tells whether `link` names the chat that the player is reading at that moment. */
 export function useIsThreadInView(): (link: AppLink) => boolean {

@@ -1,6 +1,8 @@
 import type { Instant } from '@crosscourt/domain';
 import type { DehydratedState } from '@tanstack/react-query';
 
+import { OUTBOX_KEY_PREFIX } from './outboxKeys';
+
 type CachedQuery = DehydratedState['queries'][number];
 
 /** Android cannot read an entry over about 2 MB, and shares 6 MB between the cache and the upload queue. */
@@ -26,9 +28,9 @@ function countQueryBytes(query: CachedQuery): number {
   );
 }
 
-/** Unsent messages exist nowhere else and the app cannot start without the profile. Notes rank next. */
-function getRetentionRank({ queryHash }: CachedQuery, userId: string): number {
-  if (queryHash === '["outbox"]') return 3;
+/** Unsent text exists nowhere else and the app cannot start without the profile. Notes rank next. */
+function getRetentionRank({ queryKey, queryHash }: CachedQuery, userId: string): number {
+  if (queryKey[0] === OUTBOX_KEY_PREFIX) return 3;
   if (queryHash.includes(`"users/${userId}"`) || queryHash.includes(`"users/${userId}/private/`)) return 2;
   return queryHash.includes(`"users/${userId}/notes`) ? 1 : 0;
 }

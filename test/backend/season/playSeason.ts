@@ -2,11 +2,11 @@ import { createHash } from 'node:crypto';
 
 import { DAY_MS, DomainError, HOUR_MS } from '@crosscourt/domain';
 
+import { getUndecidedFixtures, SEASON_ACTIONS } from './seasonActions';
 import { processDeadlines } from '../../../backend/src/processDeadlines';
 import { createRecordingMailer } from '../../fakes/recordingMailer';
 import { createLadderClub } from '../../support/ladders';
 import { createTestContext, readCollection, readDocument } from '../../support/server';
-import { getUndecidedFixtures, SEASON_ACTIONS } from './seasonActions';
 
 const ACTION_INTERVAL_MS = 2 * HOUR_MS;
 const CLOSING_INTERVAL_MS = 10 * DAY_MS;

@@ -1,5 +1,5 @@
-import { readCollection, readDocument } from '../../support/server';
 import { playSeason } from './playSeason';
+import { readCollection, readDocument } from '../../support/server';
 
 const SEASON_TIMEOUT_MS = 30 * 60_000;
 

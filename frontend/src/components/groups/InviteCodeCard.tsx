@@ -1,13 +1,13 @@
 import { formatInviteCode, type Sport } from '@crosscourt/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
 
 import { useTheme } from '../../context/ThemeContext';
 import { RADII } from '../../theme/layout';
 import { AppText } from '../AppText';
 import { HeroCard } from '../HeroCard';
 import { Column } from '../Layout';
+import { QrCode } from '../QrCode';
 
 const QR_CODE_SIZE = 164;
 
@@ -30,7 +30,7 @@ export function InviteCodeCard({ ownerName, sport, code, url }: InviteCodeCardPr
         aria-label="QR code of the invite link"
         style={[styles.qrFrame, { backgroundColor: colors.onFill }]}
       >
-        <QRCode value={url} size={QR_CODE_SIZE} color={colors.onAccent} backgroundColor={colors.onFill} />
+        <QrCode value={url} size={QR_CODE_SIZE} color={colors.onAccent} />
       </View>
       <Column gap={0}>
         <AppText

@@ -20,10 +20,10 @@ import { FieldError } from '../FieldError';
 import { FormTextField } from '../FormTextField';
 import { ListCard } from '../ListCard';
 import { ListRow } from '../ListRow';
-import { DEFAULT_LEVEL, LevelCard } from '../ratings/LevelCard';
 import { HomeCoordinatesField } from './HomeCoordinatesField';
 import { PhotoField } from './PhotoField';
 import { SportGrid } from './SportGrid';
+import { DEFAULT_LEVEL, LevelCard } from '../ratings/LevelCard';
 
 export const profileFormSchema = profileSchema.extend({
   photo: z.custom<PhotoChoice>(),

@@ -11,17 +11,17 @@ import Slider from '@react-native-community/slider';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
+import { getLevelDescription, getLevelName } from './levelDescriptions';
 import { createThemedStyles, useTheme } from '../../context/ThemeContext';
 import { SPORT_COLORS } from '../../theme/colors';
 import { RADII, SPACING, TOUCH_TARGET } from '../../theme/layout';
+import { FONTS } from '../../theme/typography';
 import { AppText } from '../AppText';
 import { SportIcon } from '../artwork/SportIcon';
 import { Card } from '../Card';
 import { FieldError } from '../FieldError';
-import { ThemedTextInput } from '../ThemedTextInput';
-import { FONTS } from '../../theme/typography';
 import { Column, Row } from '../Layout';
-import { getLevelDescription, getLevelName } from './levelDescriptions';
+import { ThemedTextInput } from '../ThemedTextInput';
 
 export const DEFAULT_LEVEL = 3;
 

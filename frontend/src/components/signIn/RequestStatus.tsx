@@ -1,11 +1,11 @@
 import { type ErrorCode, SECOND_MS } from '@crosscourt/domain';
 import type { ReactElement } from 'react';
 
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { getErrorCode, getErrorMessage } from '../../utils/errorMessages';
 import { Button } from '../Button';
 import { FieldError } from '../FieldError';
 import { Notice } from '../Notice';
-import { useDebouncedValue } from '../../hooks/useDebouncedValue';
-import { getErrorCode, getErrorMessage } from '../../utils/errorMessages';
 
 const SLOW_REQUEST_DELAY_MS = 6 * SECOND_MS;
 

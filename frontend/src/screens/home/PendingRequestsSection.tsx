@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { ExpandableSection } from '../../components/ExpandableSection';
 import { Button } from '../../components/Button';
+import { ExpandableSection } from '../../components/ExpandableSection';
 import { ListRow } from '../../components/ListRow';
 import { PlayerAvatar } from '../../components/players/Avatar';
 import { useLevelPrompt } from '../../components/ratings/useLevelPrompt';

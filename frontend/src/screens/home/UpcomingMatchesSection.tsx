@@ -1,10 +1,10 @@
 import { getMatchSourceKey } from '@crosscourt/domain';
 import type { ReactElement } from 'react';
 
-import { ExpandableSection } from '../../components/ExpandableSection';
 import { UpcomingMatchSheet } from './UpcomingMatchSheet';
 import { useUpcomingMatchText } from './useUpcomingMatchText';
 import { SportIcon } from '../../components/artwork/SportIcon';
+import { ExpandableSection } from '../../components/ExpandableSection';
 import { ListRow } from '../../components/ListRow';
 import { useShowSheet } from '../../components/sheets/SheetHost';
 import type { UpcomingMatch } from '../../hooks/agenda/types';

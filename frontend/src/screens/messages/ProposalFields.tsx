@@ -4,9 +4,9 @@ import { type Control, useController } from 'react-hook-form';
 
 import { formatChallengeLabel } from './formatChallengeLabel';
 import { ChipSelect } from '../../components/Chip';
+import { DateTimeRow } from '../../components/DateTimeRow';
 import { FormTextField } from '../../components/FormTextField';
 import { ListCard } from '../../components/ListCard';
-import { DateTimeRow } from '../../components/DateTimeRow';
 import { SportSelect } from '../../components/SportSelect';
 import { SwitchRow } from '../../components/SwitchRow';
 import { FORM_HISTORY_LENGTH, useRecentActivities } from '../../hooks/activities';

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 
+import { IdentitySheet } from './IdentitySheet';
 import { Button } from '../../components/Button';
 import { ListRow } from '../../components/ListRow';
 import { useShowSheet } from '../../components/sheets/SheetHost';
 import { Tag } from '../../components/Tag';
 import { useAccountEmail } from '../../hooks/account';
 import { showToast } from '../../utils/feedback';
-import { IdentitySheet } from './IdentitySheet';
 
 export function AccountEmailRow(): ReactElement {
   const showSheet = useShowSheet();

@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import { AccountEmailRow } from './AccountEmailRow';
+import { IdentitySheet } from './IdentitySheet';
 import { Button } from '../../components/Button';
 import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
@@ -9,8 +11,6 @@ import { Sheet } from '../../components/sheets/Sheet';
 import { useCloseSheet, useShowSheet } from '../../components/sheets/SheetHost';
 import { NewPasswordForm } from '../../components/signIn/NewPasswordForm';
 import { useExportData } from '../../hooks/account';
-import { AccountEmailRow } from './AccountEmailRow';
-import { IdentitySheet } from './IdentitySheet';
 
 function NewPasswordSheet(): ReactElement {
   return (

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { IdentitySheet } from './IdentitySheet';
 import { Button } from '../../components/Button';
 import { ListCard } from '../../components/ListCard';
 import { ListRow, type ListRowProps } from '../../components/ListRow';
@@ -11,7 +12,6 @@ import { ScrollContent } from '../../components/screen/ScrollContent';
 import { useShowSheet } from '../../components/sheets/SheetHost';
 import { useExportData, useForgetDeletedAccount } from '../../hooks/account';
 import { useCommand } from '../../hooks/useCommand';
-import { IdentitySheet } from './IdentitySheet';
 
 const EFFECTS: ListRowProps[] = [
   {

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { LEGAL_DOCUMENTS } from './legalDocuments';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { IconSquare } from '../../components/IconSquare';
@@ -8,7 +9,6 @@ import { BareScreen } from '../../components/screen/Screen';
 import { ScreenHeader } from '../../components/screen/ScreenHeader';
 import { ScrollContent } from '../../components/screen/ScrollContent';
 import type { RootScreenProps } from '../../navigation/routes';
-import { LEGAL_DOCUMENTS } from './legalDocuments';
 
 /** Also opens from the sign-in screen, so it uses nothing that needs an account. */
 export function LegalScreen({ route }: Pick<RootScreenProps<'Legal'>, 'route'>): ReactElement {

@@ -1,6 +1,7 @@
 import { NOTIFICATION_CATEGORIES, type NotificationCategory } from '@crosscourt/domain';
 import type { ReactElement } from 'react';
 
+import { AccountEmailRow } from './AccountEmailRow';
 import { AppText } from '../../components/AppText';
 import { ListCard } from '../../components/ListCard';
 import { Screen } from '../../components/screen/Screen';
@@ -10,7 +11,6 @@ import { Section } from '../../components/Section';
 import { SwitchRow } from '../../components/SwitchRow';
 import { useSettings, useUpdateSettings } from '../../hooks/users';
 import { NOTIFICATION_CATEGORY_STYLES } from '../../utils/notificationCategories';
-import { AccountEmailRow } from './AccountEmailRow';
 
 export function NotificationSettingsScreen(): ReactElement {
   const { mutedCategories, isEmailEnabled } = useSettings();

@@ -1,7 +1,10 @@
-import { formatCount, SPORT_NAMES } from '@crosscourt/domain';
+import { SPORT_NAMES } from '@crosscourt/domain';
 import Constants from 'expo-constants';
 import type { ReactElement } from 'react';
 
+import { AccountSection } from './AccountSection';
+import { PreferenceSections } from './PreferenceSections';
+import { SignOutSheet } from './SignOutSheet';
 import { AppText } from '../../components/AppText';
 import { Logo } from '../../components/artwork/Logo';
 import { HeroCard } from '../../components/HeroCard';
@@ -15,30 +18,9 @@ import { Screen } from '../../components/screen/Screen';
 import { ScreenHeader } from '../../components/screen/ScreenHeader';
 import { ScrollContent } from '../../components/screen/ScrollContent';
 import { Section } from '../../components/Section';
-import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 import { useShowSheet } from '../../components/sheets/SheetHost';
 import { useViewer } from '../../context/ViewerContext';
-import { useSignOut } from '../../hooks/auth';
-import { useUploadItems } from '../../hooks/uploads';
 import type { RootScreenProps } from '../../navigation/routes';
-import { AccountSection } from './AccountSection';
-import { PreferenceSections } from './PreferenceSections';
-
-function SignOutSheet(): ReactElement {
-  const signOut = useSignOut();
-  const waitingCount = useUploadItems().length;
-
-  const warning = `You have ${formatCount(waitingCount, 'change')} waiting to upload. Nothing uploads until you sign in on this phone again.`;
-  return (
-    <ConfirmSheet
-      title="Sign out?"
-      message={waitingCount > 0 ? warning : 'Everything is uploaded, and will be here when you sign back in.'}
-      confirmLabel="Sign out"
-      isDestructive={waitingCount > 0}
-      onConfirm={signOut}
-    />
-  );
-}
 
 export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>): ReactElement {
   const { id: userId, name, photoUrl, sports } = useViewer();

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { useProfileForm } from './useProfileForm';
 import { Button } from '../../components/Button';
 import { LevelFields, SportFields } from '../../components/profile/profileFields';
 import { Footer } from '../../components/screen/Footer';
@@ -8,7 +9,6 @@ import { ScreenHeader } from '../../components/screen/ScreenHeader';
 import { ScrollContent } from '../../components/screen/ScrollContent';
 import { Section } from '../../components/Section';
 import { useViewer } from '../../context/ViewerContext';
-import { useProfileForm } from './useProfileForm';
 
 export function SportLevelsScreen(): ReactElement {
   const { ratings } = useViewer();

@@ -5,7 +5,6 @@ import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
 import { EMAIL_FIELD_PROPS } from './emailFieldProps';
-import { RequestStatus } from '../../components/signIn/RequestStatus';
 import { Button } from '../../components/Button';
 import { FormTextField } from '../../components/FormTextField';
 import { Row } from '../../components/Layout';
@@ -16,6 +15,7 @@ import { ScreenIntro } from '../../components/screen/ScreenIntro';
 import { ScrollContent } from '../../components/screen/ScrollContent';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { PasswordField } from '../../components/signIn/PasswordField';
+import { RequestStatus } from '../../components/signIn/RequestStatus';
 import { TextButton } from '../../components/TextButton';
 import { usePasswordSignIn, useRequestSignInCode } from '../../hooks/auth';
 import type { SignInScreenProps } from '../../navigation/routes';

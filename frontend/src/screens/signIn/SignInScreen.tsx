@@ -6,12 +6,12 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { EMAIL_FIELD_PROPS } from './emailFieldProps';
-import { RequestStatus } from '../../components/signIn/RequestStatus';
 import { WelcomeHero } from './WelcomeHero';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { FormTextField } from '../../components/FormTextField';
 import { Column, Row } from '../../components/Layout';
+import { RequestStatus } from '../../components/signIn/RequestStatus';
 import { TextButton } from '../../components/TextButton';
 import { useRequestSignInCode } from '../../hooks/auth';
 import type { SignInScreenProps } from '../../navigation/routes';

@@ -5,9 +5,9 @@ import type { ReactElement } from 'react';
 import { type Control, useController } from 'react-hook-form';
 
 import type { SessionFormValues } from './formValues';
+import { DateTimeRow } from '../../../components/DateTimeRow';
 import { FieldError } from '../../../components/FieldError';
 import { ListCard } from '../../../components/ListCard';
-import { DateTimeRow } from '../../../components/DateTimeRow';
 import { StepperRow } from '../../../components/StepperRow';
 import { SwitchRow } from '../../../components/SwitchRow';
 import { formatDate, formatTime } from '../../../utils/formatDates';

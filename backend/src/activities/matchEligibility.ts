@@ -15,7 +15,7 @@ import { hasSharedGroup } from '../groups/memberships';
 /** Returns the players of the session or accepted proposal that `activity` was played in. */
 async function getArrangedPlayerIds(
   { transaction, collections }: TransactionContext,
-  { source }: MatchActivity,
+  { source, ownerId, start }: MatchActivity,
 ): Promise<string[]> {
   if (source?.type === 'session') {
     const session = await getDocument(transaction, collections.openSessions.doc(source.sessionId));
@@ -25,7 +25,17 @@ async function getArrangedPlayerIds(
     const proposal = await getDocument(transaction, collections.proposals.doc(source.proposalId));
     return proposal?.state === 'accepted' && proposal.activityId === null ? proposal.memberIds : [];
   }
-  return [];
+
+  // A match logged from Home names no session, so any that its creator had within a day counts.
+  const sessions = await queryDocuments(
+    transaction,
+    collections.openSessions
+      .where('isCancelled', '==', false)
+      .where('players', 'array-contains', ownerId)
+      .where('start', '>', start - DAY_MS)
+      .where('start', '<', start + DAY_MS),
+  );
+  return sessions.flatMap(({ players }) => players);
 }
 
 async function assertPlayersKnown(

@@ -78,6 +78,8 @@ async function prepareCompetitionMatch(
   const competition = await loadMatchingCompetition(context, draft);
 
   if (competition?.isAwaitingResult) {
+    if (!isDistinctMatch) await assertNotDuplicate(context, draft);
+
     const { groupId, ladderId, tournamentId, name: competitionName } = competition;
     const match = { ...draft.match, isExcludedFromRating: false };
     return () => {

@@ -17,18 +17,31 @@ import { getOwnThread } from './threadStore';
 import { findBlockedIds } from '../contacts/connections';
 import { type CommandContext, runTransaction, type TransactionContext } from '../core/context';
 import { getRequiredDocument, queryDocuments } from '../core/documents';
+import { prepareChallengeAcceptance } from '../ladders/prepareChallengeAcceptance';
 
-/** Checks that `proposal` can be accepted. Returns the ids of the proposals whose agreed time it replaces. */
-async function checkAcceptance(context: TransactionContext, proposal: Proposal): Promise<string[]> {
-  const { challengeId } = proposal;
-  assertProposalPlayable(proposal, await getScheduledChallenge(context, challengeId), context.now);
-  if (challengeId === null) return [];
+/**
+ * Checks that `proposal` can be accepted. Returns a function that accepts its challenge and cancels any
+ * time agreed for it earlier, to be called once the transaction has finished reading.
+ */
+async function prepareAcceptance(
+  context: CommandContext & TransactionContext,
+  proposal: Proposal,
+): Promise<() => void> {
+  const challenge = await getScheduledChallenge(context, proposal.challengeId);
+  assertProposalPlayable(proposal, challenge, context.now);
+  if (challenge === null) return () => undefined;
 
+  const acceptChallenge = await prepareChallengeAcceptance(context, challenge);
   const replacedProposals = await queryDocuments(
     context.transaction,
-    context.collections.proposals.where('challengeId', '==', challengeId).where('state', '==', 'accepted'),
+    context.collections.proposals.where('challengeId', '==', challenge.id).where('state', '==', 'accepted'),
   );
-  return replacedProposals.filter(isProposalOpen).map(({ id }) => id);
+  const replacedIds = replacedProposals.filter(isProposalOpen).map(({ id }) => id);
+
+  return () => {
+    acceptChallenge();
+    cancelProposals(context, replacedIds);
+  };
 }
 
 export async function answerProposal(
@@ -49,12 +62,12 @@ export async function answerProposal(
       );
     }
 
-    const replacedIds = answer === 'accepted' ? await checkAcceptance(context, proposal) : [];
+    const applyAcceptance = answer === 'accepted' ? await prepareAcceptance(context, proposal) : null;
     const otherIds = getOtherThreadMemberIds(thread, userId);
     const blockedIds = await findBlockedIds(context, userId, otherIds);
 
     transaction.update(proposalRef, { state: answer });
-    cancelProposals(context, replacedIds);
+    applyAcceptance?.();
     if (blockedIds.length > 0) return;
 
     const preview: MessagePreview = {

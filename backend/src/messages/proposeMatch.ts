@@ -10,6 +10,7 @@ import { prepareDelivery } from './prepareDelivery';
 import { getScheduledChallenge } from './proposalStore';
 import { type CommandContext, runTransaction } from '../core/context';
 import { getDocument } from '../core/documents';
+import { prepareChallengeAcceptance } from '../ladders/prepareChallengeAcceptance';
 
 export async function proposeMatch(
   commandContext: CommandContext,
@@ -37,7 +38,9 @@ export async function proposeMatch(
       activityId: null,
     };
     assertProposalPlayable(proposal, challenge, now);
+    const acceptChallenge = await prepareChallengeAcceptance(context, challenge);
 
+    acceptChallenge();
     transaction.create(proposalRef, proposal);
     deliverMessage({ id: proposalId, text: '', links: [], proposal: terms });
   });

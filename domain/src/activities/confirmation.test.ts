@@ -43,3 +43,10 @@ it.each([canConfirmMatch, canDisputeMatch])(
     ]);
   },
 );
+
+it('lets only the disputing side confirm a disputed result that an organiser recorded', () => {
+  const activity = buildDoubles({ ownerId: 'organiser', status: 'disputed' });
+  activity.match.dispute = { userId: 'opponent1' };
+
+  expect(filterUsers(canConfirmMatch, activity)).toEqual(['opponent1', 'opponent2']);
+});

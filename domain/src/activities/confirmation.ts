@@ -14,10 +14,18 @@ export function isActivityOverdue({ deadline }: Activity, now: Instant): boolean
   return deadline !== null && deadline <= now;
 }
 
-/** The side opposite the creator confirms. If an organiser recorded the result, either side does. */
+/**
+ * The side opposite the creator confirms. If an organiser recorded the result either side does, until
+ * one of them disputes it: the other side cannot then overrule that dispute.
+ */
 export function canConfirmMatch(activity: MatchActivity, userId: string): boolean {
-  const side = getPlayerSide(activity.match, userId);
-  return isUnconfirmed(activity) && side !== null && side !== getPlayerSide(activity.match, activity.ownerId);
+  const { match, ownerId } = activity;
+  const side = getPlayerSide(match, userId);
+  if (!isUnconfirmed(activity) || side === null) return false;
+
+  const ownerSide = getPlayerSide(match, ownerId);
+  if (ownerSide === null && match.dispute) return side === getPlayerSide(match, match.dispute.userId);
+  return side !== ownerSide;
 }
 
 export function canDisputeMatch(activity: MatchActivity, userId: string): boolean {

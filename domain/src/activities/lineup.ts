@@ -65,3 +65,8 @@ export function getUnratedReason(
   if (match.completion !== 'completed') return 'unfinished';
   return match.isExcludedFromRating ? 'excluded' : null;
 }
+
+/** Returns the registered opponent of `userId` if the match is singles. */
+export function getSinglesOpponentId(lineup: MatchLineup | null, userId: string): string | undefined {
+  return lineup?.format === 'singles' ? getOpponentIds(lineup, userId)[0] : undefined;
+}

@@ -43,7 +43,7 @@ export function assertProposalPlayable(proposal: Proposal, challenge: Challenge 
       `proposal ${id} cannot schedule challenge ${challengeId}`,
     );
   }
-  if (challenge.playBy !== null && start > challenge.playBy) {
+  if (start > (challenge.playBy ?? now + challenge.rules.playDays * DAY_MS)) {
     throw new DomainError(
       'proposal_after_play_by',
       `start ${start} is after playBy of challenge ${challengeId}`,

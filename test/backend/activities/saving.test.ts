@@ -1,5 +1,6 @@
 import { MINUTE_MS } from '@crosscourt/domain';
 
+import { createAcceptedChallenge, createLadderClub } from '../../support/ladders';
 import {
   buildMatch,
   buildPractice,
@@ -8,6 +9,7 @@ import {
   playMatch,
   readActivity,
 } from '../../support/matches';
+import { createSession } from '../../support/openPlay';
 import {
   createGroup,
   createPlayer,
@@ -33,6 +35,13 @@ describe('who a match may name', () => {
     await createGroup(maya, [member]);
 
     expect(await readActivity(await logMatch(maya, member))).toMatchObject({ status: 'pending' });
+  });
+
+  it('accepts a player from a session of the same day that the match does not name', async () => {
+    const [maya, stranger] = await createPlayers(2);
+    await createSession(maya, { joiners: [stranger], start: Date.now() + MINUTE_MS });
+
+    expect(await readActivity(await logMatch(maya, stranger))).toMatchObject({ status: 'pending' });
   });
 
   it('refuses a friendly match that its creator did not play in', async () => {
@@ -92,6 +101,22 @@ describe('repeats', () => {
     await maya.runCommand('saveActivity', input);
 
     expect((await readActivity(input.activityId)).durationMin).toBe(45);
+  });
+
+  it('offers the friendly match that a challenge result would repeat', async () => {
+    const {
+      ladderId,
+      players: [defender, challenger],
+    } = await createLadderClub(2);
+    const activityId = await logMatch(challenger, defender);
+    const source = {
+      type: 'challenge',
+      challengeId: await createAcceptedChallenge(ladderId, challenger, defender),
+    };
+
+    await expect(logMatch(defender, challenger, { source })).rejects.toMatchObject({
+      details: { activityId },
+    });
   });
 
   it('offers the match that the opponent has already logged', async () => {

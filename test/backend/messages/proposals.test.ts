@@ -1,6 +1,12 @@
 import { DAY_MS } from '@crosscourt/domain';
 
-import { createAcceptedChallenge, createLadder, createLadderClub } from '../../support/ladders';
+import {
+  createAcceptedChallenge,
+  createLadder,
+  createLadderClub,
+  readChallenge,
+  sendChallenge,
+} from '../../support/ladders';
 import {
   agreeMatch,
   createCorrespondents,
@@ -108,4 +114,17 @@ it('shares the proposal for a doubles challenge with all four players', async ()
   const proposalId = await proposeMatch(challengers[0], defenders[0], { challengeId });
 
   expect((await readDocument(`proposals/${proposalId}`)).memberIds).toHaveLength(4);
+});
+
+it.each([
+  ['agrees a time', (defender, challenger, terms) => agreeMatch(challenger, defender, terms)],
+  ['proposes a time', proposeMatch],
+])('accepts a pending challenge when the challenged player %s', async (_, scheduleChallenge) => {
+  const { ladderId, players } = await createLadderClub(2);
+  const [defender, challenger] = players;
+  const challengeId = await sendChallenge(ladderId, challenger, defender);
+
+  await scheduleChallenge(defender, challenger, { challengeId });
+
+  expect((await readChallenge(challengeId)).state).toBe('accepted');
 });

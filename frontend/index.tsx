@@ -1,4 +1,5 @@
 import { registerRootComponent } from 'expo';
+import { preventAutoHideAsync } from 'expo-splash-screen';
 import { Platform } from 'react-native';
 
 import { createFirebaseServices } from './src/api/firebaseServices';
@@ -20,4 +21,5 @@ const services: Services = {
   SessionMap: Platform.OS === 'android' && !releaseSettings.hasAndroidMapsKey ? null : NativeSessionMap,
 };
 
+void preventAutoHideAsync();
 registerRootComponent(() => <App services={services} />);

@@ -67,6 +67,7 @@ export const previewSharingService: SharingService = {
     downloadFile(fileName, URL.createObjectURL(new Blob([json], { type: 'application/json' })));
     return Promise.resolve();
   },
+  deleteSharedFiles: () => undefined,
   async shareViewImage(view, size) {
     downloadFile('crosscourt.png', await captureRef(view, { ...size, format: 'png', result: 'data-uri' }));
   },

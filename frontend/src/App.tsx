@@ -1,7 +1,8 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
+import { hideAsync as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -19,14 +20,17 @@ import { FONT_ASSETS } from './theme/fontAssets';
 function AppContent(): ReactElement {
   const { colors, isDark } = useTheme();
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
+  const isReady = areFontsLoaded || fontError !== null;
   useDeviceStatusBinding();
+
+  useEffect(() => {
+    if (isReady) void hideSplashScreen();
+  }, [isReady]);
 
   return (
     <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.background }}>
       <StatusBar style={isDark ? 'light' : 'dark'} />
-      <ErrorBoundary FallbackComponent={CrashFallback}>
-        {(areFontsLoaded || fontError) && <RootNavigator />}
-      </ErrorBoundary>
+      <ErrorBoundary FallbackComponent={CrashFallback}>{isReady && <RootNavigator />}</ErrorBoundary>
       <ToastHost />
     </GestureHandlerRootView>
   );

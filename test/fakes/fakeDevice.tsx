@@ -39,6 +39,7 @@ export function createFakeDevice({ isOnline, initialLink }) {
       sharing: {
         shareText: jest.fn(async () => {}),
         shareJsonFile: jest.fn(async () => {}),
+        deleteSharedFiles: jest.fn(),
         shareViewImage: jest.fn(async () => {}),
       },
       calendar: { openEventDialog: jest.fn(async () => 'closed') },

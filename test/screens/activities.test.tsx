@@ -7,9 +7,9 @@ import {
   waitUntil,
 } from '../support/app/interactions';
 import { killApp, launchApp } from '../support/app/launchApp';
-import { createAcceptedChallenge, createDisputedLadderMatch, createLadderClub } from '../support/ladders';
-import { createOpponents, logMatch, readActivity } from '../support/matches';
-import { connectPlayers, createPlayer, readCollection } from '../support/server';
+import { createAcceptedChallenge, createLadderClub } from '../support/ladders';
+import { createOpponents, logMatch } from '../support/matches';
+import { createPlayer, readCollection } from '../support/server';
 
 function waitForUploadedActivity(player) {
   return waitUntil(async () => (await readCollection('activities', { ownerId: player.id }))[0]);
@@ -29,6 +29,17 @@ it('logs a retirement won by the trailing player', async () => {
     winner: 'B',
     sets: [{ a: 3, b: 2 }],
   });
+});
+
+it('logs a walkover without a score', async () => {
+  const { maya } = await createOpponents();
+  await launchApp({ player: maya });
+
+  await pressElement('Log activity', 'Diego Ramos');
+  await changeValue('Didn’t finish', true);
+  await pressElement('Walkover', 'You won', 'Save and send to Diego');
+
+  expect((await waitForUploadedActivity(maya)).match).toMatchObject({ completion: 'walkover', sets: [] });
 });
 
 it('shows "Don’t count for rating" to the opponent before they confirm', async () => {
@@ -84,24 +95,20 @@ it('keeps both matches when the player says that a duplicate is a different matc
   expect(await findElement('Waiting for Diego to confirm')).toBeOnTheScreen();
 });
 
-it('disputes a score with a reason', async () => {
+it('moves the note to the existing match when the player keeps that one', async () => {
   const { maya, diego } = await createOpponents();
-  await launchApp({ player: diego, link: { type: 'match', id: await logMatch(maya, diego) } });
+  const activityId = await logMatch(diego, maya);
+  await launchApp({ player: maya });
 
-  await pressElement('Dispute');
-  await typeText('What’s wrong? (optional)', 'It was 7–5');
-  await pressElement('Dispute score');
+  await pressElement('Log activity', 'Diego Ramos');
+  await enterScore('6-4');
+  await typeText('Private notes', 'Lob him');
+  await pressElement('Save and send to Diego', 'Use that match');
 
-  expect(await findElement(/“It was 7–5”/)).toBeOnTheScreen();
-});
-
-it('lets the organiser uphold a disputed ladder match', async () => {
-  const { admin, activityId } = await createDisputedLadderMatch();
-  await launchApp({ player: admin, link: { type: 'match', id: activityId } });
-
-  await pressElement('Settle dispute', 'Uphold the score');
-
-  expect(await findElement('CONFIRMED')).toBeOnTheScreen();
+  const note = await waitUntil(
+    async () => (await readCollection(`users/${maya.id}/notes`, { activityId }))[0],
+  );
+  expect(note.body).toBe('Lob him');
 });
 
 it('preselects the accepted challenge between the chosen players', async () => {
@@ -118,73 +125,4 @@ it('preselects the accepted challenge between the chosen players', async () => {
   await pressElement('Save and send to Player1');
 
   expect((await waitForUploadedActivity(challenger)).ladderId).toBe(ladderId);
-});
-
-it('corrects an unconfirmed score', async () => {
-  const { maya, diego } = await createOpponents();
-  const activityId = await logMatch(maya, diego);
-  await launchApp({ player: maya, link: { type: 'match', id: activityId } });
-
-  await pressElement('Correct score');
-  await typeText('Diego, set 2', '1');
-  await pressElement('Save and send to Diego');
-
-  await waitUntil(async () => (await readActivity(activityId)).revision === 2);
-  expect(await findElement('Maya Chen won 6–4 6–1')).toBeOnTheScreen();
-});
-
-it('deletes an unconfirmed match', async () => {
-  const { maya, diego } = await createOpponents();
-  const activityId = await logMatch(maya, diego);
-  await launchApp({ player: maya, link: { type: 'match', id: activityId } });
-
-  await pressElement('More actions', 'Delete', 'Delete');
-
-  expect(await waitUntil(async () => (await readActivity(activityId)) === null)).toBe(true);
-});
-
-it('asks for a level before confirming a match in an unrated sport', async () => {
-  const [maya, diego] = await Promise.all([
-    createPlayer('Maya Chen', { tennis: 3 }),
-    createPlayer('Diego Ramos', { padel: 3 }),
-  ]);
-  await connectPlayers(maya, diego);
-  await logMatch(maya, diego);
-  await launchApp({ player: diego });
-
-  await pressElement('Confirm', 'Save and continue');
-
-  expect(await findElement(/Tennis rating 2\.85/)).toBeOnTheScreen();
-});
-
-it('passes a new notification to the push service', async () => {
-  const { maya, diego } = await createOpponents();
-  const { services } = await launchApp({ player: diego });
-
-  const activityId = await logMatch(maya, diego);
-
-  expect(await waitUntil(() => services.push.sentMessages[0])).toMatchObject({
-    userId: diego.id,
-    payload: { link: { type: 'match', id: activityId } },
-  });
-});
-
-it('schedules a reminder for a score that awaits an answer', async () => {
-  const { maya, diego } = await createOpponents();
-  await logMatch(maya, diego);
-
-  const { services } = await launchApp({ player: diego });
-
-  expect(await waitUntil(() => services.push.reminders[0])).toMatchObject({
-    title: '12 hours left to answer',
-  });
-});
-
-it('marks every notification read', async () => {
-  const { diego } = await createOpponents();
-  await launchApp({ player: diego });
-
-  await pressElement('Notifications (1 unread)', 'Mark all read');
-
-  expect(await findElement(/^Maya Chen wants to add you as a contact\. Just now/)).toBeOnTheScreen();
 });

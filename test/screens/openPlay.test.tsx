@@ -149,6 +149,15 @@ describe('creating a session', () => {
     expect(await submitForm()).toMatchObject([expectedSession, expectedSession, expectedSession]);
   });
 
+  it('rounds the position of the host if the pin is not moved', async () => {
+    await openPlayTab(creator, { lat: -60.12345, lng: 20.6789 });
+    await pressElement('Create session');
+
+    await typeText('Place', 'Oak Common');
+
+    expect(await submitForm()).toMatchObject([{ lat: -60.12, lng: 20.68 }]);
+  });
+
   it('reuses the pin of an earlier place', async () => {
     const pin = moveNorth(position, 3);
     await createSession(creator, { coordinates: pin });

@@ -117,7 +117,7 @@ it('clears the cache on sign-out', async () => {
 
 it('deletes the account and its data on the phone', async () => {
   const player = await createPlayer();
-  await openSettings(player);
+  const { services } = await openSettings(player);
 
   await pressElement('Delete account', 'Delete my account');
   await typeText('Current password', TEST_PASSWORD);
@@ -126,4 +126,5 @@ it('deletes the account and its data on the phone', async () => {
 
   expect(await readDocument(`users/${player.id}`)).toBeNull();
   expect(await readStorageKeys(player)).toEqual([]);
+  expect(services.sharing.deleteSharedFiles).toHaveBeenCalled();
 });

@@ -17,7 +17,8 @@ export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps): Reac
       {...rowProps}
       control={
         <Switch
-          aria-label={rowProps.title}
+          // Unlike other components, Switch does not translate `aria-label`.
+          accessibilityLabel={rowProps.title}
           value={isOn}
           onValueChange={onChange}
           thumbColor={colors.onFill}

@@ -1,9 +1,11 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { PixelRatio, Platform, Share } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 
 import type { SharingService } from './types';
+
+const SHARED_DIRECTORY_NAME = 'exports';
 
 export const deviceSharingService: SharingService = {
   async shareText(message) {
@@ -12,10 +14,15 @@ export const deviceSharingService: SharingService = {
   },
 
   async shareJsonFile(fileName, json) {
-    const file = new File(Paths.cache, fileName);
-    file.create({ overwrite: true });
+    const file = new File(Paths.cache, SHARED_DIRECTORY_NAME, fileName);
+    file.create({ overwrite: true, intermediates: true });
     file.write(json);
     await shareAsync(file.uri, { mimeType: 'application/json', UTI: 'public.json' });
+  },
+
+  deleteSharedFiles() {
+    const directory = new Directory(Paths.cache, SHARED_DIRECTORY_NAME);
+    if (directory.exists) directory.delete();
   },
 
   async shareViewImage(view, { width, height }) {

@@ -50,6 +50,8 @@ export interface LocationService {
 export interface SharingService {
   shareText: (message: string) => Promise<void>;
   shareJsonFile: (fileName: string, json: string) => Promise<void>;
+  /** Deletes the files that `shareJsonFile` wrote. The receiving app may read them long after it returns. */
+  deleteSharedFiles: () => void;
   /** Shares `view` as a PNG of the given size in pixels. The view needs `collapsable={false}` and a background. */
   shareViewImage: (view: View, size: { width: number; height: number }) => Promise<void>;
 }

@@ -23,17 +23,29 @@ export interface ActivityHistoryEntry extends ActivitySummary {
   health: HealthSummary | null;
 }
 
+/** A rejected save still applies while the player can fix it. A rejected deletion or late correction does not. */
+function isApplicable({ operation, rejection }: UploadItem): boolean {
+  return !rejection || (operation.type === 'saveActivity' && rejection.code !== 'match_already_settled');
+}
+
 function getQueuedActivities(uploadItems: UploadItem[], userId: string): Activity[] {
-  return uploadItems.flatMap(({ operation }) =>
-    operation.type === 'saveActivity' ? [buildDraftActivity(operation.input, userId)] : [],
+  return uploadItems
+    .filter(isApplicable)
+    .flatMap(({ operation }) =>
+      operation.type === 'saveActivity' ? [buildDraftActivity(operation.input, userId)] : [],
+    );
+}
+
+/** Leaves out the results that `userId` only recorded as an organiser. */
+function getOwnQueuedActivities(uploadItems: UploadItem[], userId: string): Activity[] {
+  return getQueuedActivities(uploadItems, userId).filter(({ participantIds }) =>
+    participantIds.includes(userId),
   );
 }
 
 /** Returns true if a queued edit or deletion takes the place of the server's copy of `activityId`. */
 function isReplacedByUpload(activityId: string, uploadItems: UploadItem[]): boolean {
-  return uploadItems.some(
-    ({ id, operation, rejection }) => id === activityId && (operation.type === 'saveActivity' || !rejection),
-  );
+  return uploadItems.some((item) => item.id === activityId && isApplicable(item));
 }
 
 /** Returns the activity as the server has it, whatever is waiting to upload. */
@@ -54,7 +66,7 @@ export function useRecentActivities(limit: number): QueryState<Activity[]> {
   const uploadItems = useUploadItems();
   const query = useLiveList(getRecentActivitiesSpec(userId, limit));
 
-  const drafts = getQueuedActivities(uploadItems, userId);
+  const drafts = getOwnQueuedActivities(uploadItems, userId);
   if (query.data === undefined && drafts.length === 0) return query;
 
   const uploaded = (query.data ?? []).filter(({ id }) => !isReplacedByUpload(id, uploadItems));
@@ -70,7 +82,7 @@ export function useActivityHistory(): QueryState<ActivityHistoryEntry[]> {
   const data = useMemo(() => {
     if (years === undefined) return undefined;
 
-    const drafts = getQueuedActivities(uploadItems, userId).map((draft) => ({
+    const drafts = getOwnQueuedActivities(uploadItems, userId).map((draft) => ({
       ...summarizeActivity(draft, userId),
       health: null,
     }));

@@ -18,7 +18,7 @@ async function replaceLastUserId(userId: string | null): Promise<void> {
 
 /** Returns the signed-in user's id, null when signed out, or undefined while that is unknown. */
 export function useSignedInUserId(): string | null | undefined {
-  const { firebase, push } = useServices();
+  const { firebase, push, sharing } = useServices();
   const [lastUserId, setLastUserId] = useState<string>();
   const [authUserId, setAuthUserId] = useState<string | null>();
 
@@ -30,8 +30,11 @@ export function useSignedInUserId(): string | null | undefined {
 
   useEffect(() => {
     if (authUserId !== undefined) void replaceLastUserId(authUserId);
-    if (authUserId === null) void push.setReminders([]);
-  }, [authUserId, push]);
+    if (authUserId === null) {
+      void push.setReminders([]);
+      sharing.deleteSharedFiles();
+    }
+  }, [authUserId, push, sharing]);
 
   return authUserId === undefined ? lastUserId : authUserId;
 }

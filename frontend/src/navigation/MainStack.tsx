@@ -1,7 +1,10 @@
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import {
+  createNativeStackNavigator,
+  type NativeStackNavigationOptions,
+} from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
-import type { RootRoutes } from './routes';
+import type { RootRoutes, RootScreenProps } from './routes';
 import { renderStackScreenLayout } from './screenLayouts';
 import { TabNavigator } from './TabNavigator';
 import { ActivityDetailScreen } from '../screens/activities/ActivityDetailScreen';
@@ -40,9 +43,34 @@ import { WearablesScreen } from '../screens/wearables/WearablesScreen';
 
 const Stack = createNativeStackNavigator<RootRoutes>();
 
+const MODAL_ROUTE_NAMES: (keyof RootRoutes)[] = [
+  'LogActivity',
+  'EditActivity',
+  'ShareCard',
+  'GroupForm',
+  'PostComposer',
+  'LadderForm',
+  'TournamentForm',
+  'SessionForm',
+  'NoteEditor',
+  'EditProfile',
+  'SportLevels',
+];
+
+/** A screen above a modal is also full-screen, because iOS would otherwise present it as a page sheet. */
+function getScreenOptions({
+  navigation,
+  route,
+}: RootScreenProps<keyof RootRoutes>): NativeStackNavigationOptions {
+  const { routes } = navigation.getState();
+  const routeIndex = routes.findIndex(({ key }) => key === route.key);
+  const isModal = routes.slice(0, routeIndex + 1).some(({ name }) => MODAL_ROUTE_NAMES.includes(name));
+  return { headerShown: false, presentation: isModal ? 'fullScreenModal' : 'card' };
+}
+
 export function MainStack(): ReactElement {
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderStackScreenLayout}>
+    <Stack.Navigator screenOptions={getScreenOptions} screenLayout={renderStackScreenLayout}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="Notifications" component={NotificationsScreen} />
       <Stack.Screen name="Uploads" component={UploadsScreen} />
@@ -66,19 +94,17 @@ export function MainStack(): ReactElement {
       <Stack.Screen name="BlockedPlayers" component={BlockedPlayersScreen} />
       <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
       <Stack.Screen name="Legal" component={LegalScreen} />
-      <Stack.Group screenOptions={{ presentation: 'fullScreenModal' }}>
-        <Stack.Screen name="LogActivity" component={LogActivityScreen} />
-        <Stack.Screen name="EditActivity" component={EditActivityScreen} />
-        <Stack.Screen name="ShareCard" component={ShareCardScreen} />
-        <Stack.Screen name="GroupForm" component={GroupFormScreen} />
-        <Stack.Screen name="PostComposer" component={PostComposerScreen} />
-        <Stack.Screen name="LadderForm" component={LadderFormScreen} />
-        <Stack.Screen name="TournamentForm" component={TournamentFormScreen} />
-        <Stack.Screen name="SessionForm" component={SessionFormScreen} />
-        <Stack.Screen name="NoteEditor" component={NoteEditorScreen} />
-        <Stack.Screen name="EditProfile" component={EditProfileScreen} />
-        <Stack.Screen name="SportLevels" component={SportLevelsScreen} />
-      </Stack.Group>
+      <Stack.Screen name="LogActivity" component={LogActivityScreen} />
+      <Stack.Screen name="EditActivity" component={EditActivityScreen} />
+      <Stack.Screen name="ShareCard" component={ShareCardScreen} />
+      <Stack.Screen name="GroupForm" component={GroupFormScreen} />
+      <Stack.Screen name="PostComposer" component={PostComposerScreen} />
+      <Stack.Screen name="LadderForm" component={LadderFormScreen} />
+      <Stack.Screen name="TournamentForm" component={TournamentFormScreen} />
+      <Stack.Screen name="SessionForm" component={SessionFormScreen} />
+      <Stack.Screen name="NoteEditor" component={NoteEditorScreen} />
+      <Stack.Screen name="EditProfile" component={EditProfileScreen} />
+      <Stack.Screen name="SportLevels" component={SportLevelsScreen} />
     </Stack.Navigator>
   );
 }

@@ -37,7 +37,8 @@ export function SheetHost({ children }: PropsWithChildren): ReactElement {
 
   return (
     <ShowSheetContext value={showSheet}>
-      <View aria-hidden={sheets.length > 0} style={{ flex: 1 }}>
+      {/* Without `collapsable={false}`, toggling `aria-hidden` reparents the screen's native views. */}
+      <View collapsable={false} aria-hidden={sheets.length > 0} style={{ flex: 1 }}>
         {children}
       </View>
       {sheets.map(({ id, element }, index) => (

@@ -1,5 +1,5 @@
 import { getAreaExtent, type SearchArea } from '@crosscourt/domain';
-import { type ReactElement, useEffect, useMemo, useRef } from 'react';
+import { Fragment, type ReactElement, useEffect, useMemo, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import MapView, { type MapPressEvent, Marker, type Region } from 'react-native-maps';
 
@@ -71,9 +71,12 @@ export function NativeSessionMap({ area, pins, onPinPress, onMapPress }: Session
       onPress={handleMapPress}
       style={StyleSheet.absoluteFill}
     >
-      {pins.map((pin) => (
-        <PinMarker key={pin.id} pin={pin} onPress={() => onPinPress?.(pin.id)} />
-      ))}
+      {/* Android overwrites the marker at an insertion index, so all markers remount when the ids change. */}
+      <Fragment key={pins.map(({ id }) => id).join()}>
+        {pins.map((pin) => (
+          <PinMarker key={pin.id} pin={pin} onPress={() => onPinPress?.(pin.id)} />
+        ))}
+      </Fragment>
     </MapView>
   );
 }

@@ -71,7 +71,8 @@ export function MessageList({ thread, isStored }: { thread: Thread; isStored: bo
           initialNumToRender={7}
           windowSize={3}
           maintainVisibleContentPosition={{ minIndexForVisible: 0, autoscrollToTopThreshold: 120 }}
-          keyboardDismissMode="interactive"
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
           contentContainerStyle={styles.content}
         />
       )}

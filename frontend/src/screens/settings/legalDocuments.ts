@@ -53,7 +53,7 @@ export const LEGAL_DOCUMENTS: Record<LegalDocumentName, LegalDocument> = {
       {
         icon: 'navigate-outline',
         heading: 'Location',
-        text: 'If you allow it, your position is used to look up sessions in the area around you. It’s stored only if you set it as your home position, rounded to about 1 km, or leave it as the pin of a session you create. Maps come from Apple or Google, who see the area you view.',
+        text: 'If you allow it, your position is used to look up sessions in the area around you. It’s stored, rounded to about 1 km, only if you set it as your home position or create a session without moving its pin. Other players see that pin, which starts at your position or home area. Maps come from Apple or Google, who see the area you view.',
       },
       {
         icon: 'heart-outline',
@@ -63,12 +63,12 @@ export const LEGAL_DOCUMENTS: Record<LegalDocumentName, LegalDocument> = {
       {
         icon: 'sparkles-outline',
         heading: 'The AI coach',
-        text: 'Only after you agree, each question goes to our AI provider with your recent chat, ratings, recent results with players’ names, and your own notes on the opponent you chose.',
+        text: 'Only after you agree, each question goes to our AI provider with your recent chat, ratings and recent activities and, if you chose an opponent, their first name, how you compare and your notes on them.',
       },
       {
         icon: 'server-outline',
         heading: 'Where it’s kept',
-        text: 'Your data is stored with Google Firebase, and a copy is kept on your phone so the app works offline. Our mail provider receives your address to send codes and deadline e-mails. A report goes to our support team with your address and the item you reported. We keep a scrambled form of your network address for about a day to limit code requests, and our hosting keeps request logs. There are no ads or trackers, and we sell nothing.',
+        text: 'Your data is stored with Google Firebase, and a copy is kept on your phone so the app works offline. Our mail provider receives your address to send codes and deadline e-mails. A report goes to our support team with your account’s id, what you wrote and a reference to the item you reported. We keep a scrambled form of your network address for about a day to limit code requests, and our hosting keeps request logs. There are no ads or trackers, and we sell nothing.',
       },
       {
         icon: 'download-outline',

@@ -2,7 +2,7 @@ import {
   type Activity,
   canConfirmMatch,
   canDisputeMatch,
-  getOpponentIds,
+  getSinglesOpponentId,
   getUnratedReason,
   isMatchActivity,
   isUnconfirmed,
@@ -89,7 +89,7 @@ export function ActivityFooter({ activity }: { activity: Activity }): ReactEleme
     return <UnconfirmedMatchFooter activity={activity} />;
   if (!activity.participantIds.includes(userId)) return null;
 
-  const playerId = match?.format === 'singles' ? getOpponentIds(match, userId)[0] : undefined;
+  const playerId = getSinglesOpponentId(match, userId);
   return (
     <ButtonFooter
       buttons={[

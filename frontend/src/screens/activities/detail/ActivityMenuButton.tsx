@@ -1,4 +1,10 @@
-import { type Activity, canEditActivity, isUnconfirmed, SPORT_NAMES } from '@crosscourt/domain';
+import {
+  type Activity,
+  canEditActivity,
+  getSinglesOpponentId,
+  isUnconfirmed,
+  SPORT_NAMES,
+} from '@crosscourt/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
@@ -16,7 +22,8 @@ export function ActivityMenuButton({ activity }: { activity: Activity }): ReactE
   const navigation = useNavigation();
   const showSheet = useShowSheet();
   const enqueueOperations = useEnqueueOperations();
-  const canEdit = canEditActivity(activity, useUserId());
+  const userId = useUserId();
+  const canEdit = canEditActivity(activity, userId);
   const isSent = isUnconfirmed(activity);
 
   async function deleteActivity(): Promise<void> {
@@ -29,6 +36,16 @@ export function ActivityMenuButton({ activity }: { activity: Activity }): ReactE
     ? 'It will be removed for every player, and they’ll be told.'
     : 'It will be removed from your history and stats. Your notes stay.';
   const actions: (SheetAction | false)[] = [
+    isSent &&
+      activity.participantIds.includes(userId) && {
+        title: 'Add a note',
+        icon: 'document-text-outline',
+        onPress: () =>
+          navigation.navigate('NoteEditor', {
+            activityId,
+            playerId: getSinglesOpponentId(activity.match, userId),
+          }),
+      },
     type === 'match' &&
       status === 'confirmed' && {
         title: 'Share to a group or chat',

@@ -1,60 +1,18 @@
-import { type ActivityInput, summarizeActivity } from '@crosscourt/domain';
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { ActivityRow } from '../../../components/activities/ActivityRow';
+import { DuplicateNotice } from './DuplicateNotice';
 import { Button } from '../../../components/Button';
 import { Row } from '../../../components/Layout';
-import { ListCard } from '../../../components/ListCard';
 import { Notice } from '../../../components/Notice';
 import { useAccount } from '../../../context/AccountContext';
-import { useUploadedActivity } from '../../../hooks/activities';
 import { useEnqueueOperations, useUploadItems } from '../../../hooks/uploads';
 import { getRejectionMessage } from '../../../utils/errorMessages';
-
-interface DuplicateNoticeProps {
-  input: ActivityInput;
-  existingId: string;
-}
-
-function DuplicateNotice({ input, existingId }: DuplicateNoticeProps): ReactElement {
-  const navigation = useNavigation();
-  const { uploadQueue, userId } = useAccount();
-  const enqueueOperations = useEnqueueOperations();
-  const { data: existingMatch } = useUploadedActivity(existingId);
-
-  function keepExistingMatch(): void {
-    navigation.dispatch(StackActions.replace('ActivityDetail', { activityId: existingId }));
-    void uploadQueue.discardItem(input.activityId);
-  }
-
-  return (
-    <Notice
-      tone="warning"
-      icon="copy-outline"
-      title="Already logged?"
-      message="Someone has already logged a match between the same players."
-    >
-      {existingMatch && (
-        <ListCard>
-          <ActivityRow summary={summarizeActivity(existingMatch, userId)} />
-        </ListCard>
-      )}
-      <Button label="Use that match" onPress={keepExistingMatch} />
-      <Button
-        label="This is a different match"
-        variant="secondary"
-        onPress={() =>
-          enqueueOperations.mutate([{ type: 'saveActivity', input: { ...input, isDistinctMatch: true } }])
-        }
-      />
-    </Notice>
-  );
-}
 
 /** Says that the activity is still on the phone and, if the server refused it, why. */
 export function UploadNotice({ activityId }: { activityId: string }): ReactElement | null {
   const navigation = useNavigation();
+  const { uploadQueue } = useAccount();
   const enqueueOperations = useEnqueueOperations();
   const item = useUploadItems().find(({ id }) => id === activityId);
   if (item?.operation.type !== 'saveActivity') return null;
@@ -72,6 +30,13 @@ export function UploadNotice({ activityId }: { activityId: string }): ReactEleme
   }
   if (rejection.details.activityId)
     return <DuplicateNotice input={operation.input} existingId={rejection.details.activityId} />;
+  if (rejection.code === 'match_already_settled') {
+    return (
+      <Notice tone="warning" title="Your correction came too late" message={getRejectionMessage(rejection)}>
+        <Button isSmall label="Discard my correction" onPress={() => uploadQueue.discardItem(activityId)} />
+      </Notice>
+    );
+  }
 
   return (
     <Notice

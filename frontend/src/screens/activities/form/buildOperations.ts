@@ -1,7 +1,7 @@
 import {
   ACTIVITY_TYPE_NAMES,
   type ActivityInput,
-  getOpponentIds,
+  getSinglesOpponentId,
   type Instant,
   isCompetitionSource,
   type MatchSource,
@@ -49,7 +49,7 @@ function buildNote(
   { sport, type, start, lineup, notes }: ActivityFormValues,
   { activityId, ownerId, editedAt }: SaveTarget,
 ): Note {
-  const isSingles = type === 'match' && lineup.format === 'singles';
+  const opponentId = getSinglesOpponentId(type === 'match' ? lineup : null, ownerId);
 
   return {
     id: randomUUID(),
@@ -57,7 +57,7 @@ function buildNote(
     title: `${SPORT_NAMES[sport]} ${ACTIVITY_TYPE_NAMES[type].toLowerCase()}, ${formatDate(start)}`,
     body: notes.trim(),
     tags: [],
-    playerId: isSingles ? (getOpponentIds(lineup, ownerId)[0] ?? null) : null,
+    playerId: opponentId ?? null,
     activityId,
     updatedAt: editedAt,
   };

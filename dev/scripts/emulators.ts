@@ -32,10 +32,10 @@ interface EmulatorOptions {
   isWatching?: boolean;
 }
 
-export async function startEmulators({
-  isLan = false,
-  isWatching = false,
-}: EmulatorOptions = {}): Promise<void> {
+/** Resolves, once the emulators are ready, to a function that stops them. */
+export async function startEmulators({ isLan = false, isWatching = false }: EmulatorOptions = {}): Promise<
+  () => Promise<unknown>
+> {
   const functionsBuild = await createBuildContext(FUNCTIONS_BUILD_OPTIONS);
   await functionsBuild.rebuild();
   await (isWatching ? functionsBuild.watch() : functionsBuild.dispose());
@@ -56,4 +56,9 @@ export async function startEmulators({
 
   // A callable answers a GET request with status 400 once it has loaded.
   await waitForServer(emulators, `${getFunctionsBaseUrl(LOOPBACK_HOST)}/runCommand`, 400);
+
+  return function stopEmulators() {
+    emulators.kill('SIGINT');
+    return Promise.allSettled([emulators]);
+  };
 }

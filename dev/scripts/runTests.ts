@@ -4,16 +4,25 @@ import { startEmulators } from './emulators';
 import { startMailServer } from './mailServer';
 import { runScript, startProcess } from './processes';
 
+async function runJest(...selection: string[]): Promise<void> {
+  await startProcess('jest', ['--runInBand', ...selection]);
+}
+
+/** These layers process deadlines, which would affect one another's records, so they run in series. */
+async function runDeadlineLayers(): Promise<void> {
+  await runJest('--selectProjects', 'unit', 'rules', 'backend');
+  await runJest('test/acceptance/', 'test/device/');
+}
+
+async function runInterfaceLayers(): Promise<void> {
+  await runJest('test/screens/');
+  await serveBrowserPreview();
+  await startProcess('playwright', ['test', '--project=journeys']);
+}
+
 runScript(async () => {
   await startMailServer();
   await startEmulators();
-
-  // These layers mostly wait for the emulators, so the preview builds in the meantime.
-  await Promise.all([
-    serveBrowserPreview(),
-    startProcess('jest', ['--runInBand', '--selectProjects', 'unit', 'rules', 'backend']),
-  ]);
-  await startProcess('jest', ['--runInBand', '--selectProjects', 'ios', 'android']);
-  await startProcess('playwright', ['test', '--project=journeys']);
+  await Promise.all([runDeadlineLayers(), runInterfaceLayers()]);
   await checkIndexes();
 });

@@ -1,6 +1,8 @@
-import { expect, type Page, test } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
-import { getElement, openAsDemoPlayer, pressElement } from '../support';
+import { test } from './players';
+import { playMatch } from '../../support/matches';
+import { getElement, pressElement } from '../support';
 
 const SCRUBBED_MATCH = /^(Beat|Lost to) \w/;
 const TOUCH_STEP_COUNT = 5;
@@ -27,8 +29,8 @@ async function dragOnChart(page: Page, deltaX: number, deltaY: number): Promise<
   );
 }
 
-test.beforeEach(async ({ page }) => {
-  await openAsDemoPlayer(page, 'maya');
+test.beforeEach(async ({ page, players: { maya, diego } }) => {
+  for (const score of ['6-4', '4-6', '6-2', '6-3']) await playMatch(maya, diego, { score });
   await pressElement(page, 'Stats tab');
 });
 

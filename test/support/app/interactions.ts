@@ -26,8 +26,10 @@ export function waitUntil(getResult, description = 'condition was not met') {
 }
 
 /** Waits for an element whose accessibility label or text is `name`, and returns the last one. */
-export function findElement(name) {
-  return waitUntil(() => queryElements(name).at(-1), `no element is named ${name}`);
+export async function findElement(name) {
+  await waitUntil(() => hasElement(name), `no element is named ${name}`);
+  // A snapshot can replace the element while the wait is ending, so it is looked up afterwards.
+  return queryElements(name).at(-1) ?? findElement(name);
 }
 
 export function hasElement(name) {

@@ -75,7 +75,7 @@ it('confirms a match against a guest at once', async () => {
   await launchApp({ player: await createPlayer() });
 
   await pressElement('Log activity', 'Search for your opponent');
-  await typeText('Search, or type a guest’s name', ' Sam ');
+  await typeText('Search, or name a guest', ' Sam ');
   await pressElement('Add “Sam” as a guest');
   await enterScore('6-4');
   await pressElement('Save');

@@ -116,6 +116,6 @@ const useStyles = createThemedStyles((colors) => ({
     paddingVertical: 10,
   },
   control: { paddingRight: 14, marginLeft: -6 },
-  value: { maxWidth: '45%' },
+  value: { maxWidth: '55%' },
   highlighted: { backgroundColor: colors.linkTint },
 }));

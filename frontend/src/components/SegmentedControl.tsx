@@ -13,7 +13,8 @@ const TRACK_PADDING = 3;
 export function SegmentedControl<Value>({ options, value, onChange }: SelectProps<Value>): ReactElement {
   const styles = useStyles();
   const isCompact = useIsCompact();
-  const paddingHorizontal = isCompact || options.length > 3 ? 5 : 16;
+  const regularPadding = isCompact ? 9 : 16;
+  const paddingHorizontal = options.length > 2 ? 5 : regularPadding;
 
   return (
     <View role="tablist" style={styles.track}>

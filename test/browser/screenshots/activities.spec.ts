@@ -5,7 +5,9 @@ import { captureScreen, enterScore, openAsDemoPlayer, pressElement, setOffline, 
 test('home and notifications', async ({ page }) => {
   await openAsDemoPlayer(page, 'maya');
   await captureScreen(page, 'home', 'Needs your answer');
-  await captureScreen(page, 'home-end', 'Tennis lesson');
+  await pressElement(page, /^Next match/);
+  await captureScreen(page, 'home-next-match', 'Record score');
+  await pressElement(page, 'Close');
   await pressElement(page, /^Notifications/);
   await captureScreen(page, 'notifications', 'Mark all read');
 });
@@ -20,7 +22,7 @@ test('logging an activity', async ({ page }) => {
 
   await pressElement(page, 'Doubles', 'Search for your partner');
   await captureScreen(page, 'log-player-picker', 'Diego Ramos');
-  await typeText(page, 'Search, or type a guest’s name', 'Sam');
+  await typeText(page, 'Search, or name a guest', 'Sam');
   await pressElement(page, 'Add “Sam” as a guest', /^Save/);
   await captureScreen(page, 'log-doubles-error', 'Choose both opponents.');
 
@@ -59,4 +61,10 @@ test('activity detail', async ({ page }) => {
   await captureScreen(page, 'activity-disputed', 'DISPUTED');
   await pressElement(page, 'Correct score');
   await captureScreen(page, 'activity-correct', 'Correct match');
+});
+
+test('settling a dispute', async ({ page }) => {
+  await openAsDemoPlayer(page, 'sofia', '/match/ladder-dispute');
+  await pressElement(page, 'Settle dispute', 'Correct');
+  await captureScreen(page, 'activity-settle-dispute', 'Save corrected score');
 });

@@ -55,7 +55,7 @@ export function PlayerPickerSheet({
       header={
         <>
           <SearchField
-            label={onAddGuest ? 'Search, or type a guest’s name' : 'Search players'}
+            label={onAddGuest ? 'Search, or name a guest' : 'Search players'}
             value={searchText}
             onChangeText={setSearchText}
           />

@@ -2,6 +2,7 @@ import { openSettings } from 'expo-linking';
 import type { ReactElement } from 'react';
 
 import { type HomeCoordinates, useLocateHome } from '../../hooks/profile';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { showErrorToast } from '../../utils/feedback';
 import { Button } from '../Button';
 import { ListCard } from '../ListCard';
@@ -17,13 +18,15 @@ interface HomeCoordinatesFieldProps {
 
 export function HomeCoordinatesField({ value, onChange }: HomeCoordinatesFieldProps): ReactElement {
   const { mutate: locateHome, data: result, isPending } = useLocateHome(onChange);
+  const isCompact = useIsCompact();
   const hasCoordinates = value.homeLat !== null;
+  const icon = hasCoordinates ? 'checkmark' : 'navigate-outline';
 
   return (
     <>
       <ListCard>
         <ListRow
-          icon={hasCoordinates ? 'checkmark' : 'navigate-outline'}
+          icon={isCompact ? undefined : icon}
           tone={hasCoordinates ? 'success' : 'link'}
           title={hasCoordinates ? 'Home position set' : 'Near home now?'}
           subtitle="Kept to about 1 km, and only you can see it."

@@ -22,7 +22,7 @@ export function WelcomeHero(): ReactElement {
         Crosscourt
       </AppText>
       <AppText variant="lead" color="onFillMuted">
-        {'Log your matches. Climb your club.\nFind your next game.'}
+        Log your matches. Climb your club. Find your next game.
       </AppText>
     </Column>
   );

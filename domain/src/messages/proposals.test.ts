@@ -54,7 +54,7 @@ it.each([
 
 it.each([
   ['is accepted', {}, null],
-  ['is still pending', { state: 'pending', respondBy: 1500, playBy: null }, null],
+  ['is still pending', { state: 'pending', respondBy: 1500, playBy: null }, undefined],
   ['was declined', { state: 'declined' }, 'proposal_challenge_closed'],
   ['has a result', { activityId: 'match' }, 'proposal_challenge_closed'],
   ['is overdue', { playBy: NOW }, 'proposal_challenge_closed'],

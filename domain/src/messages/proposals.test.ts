@@ -29,6 +29,7 @@ function buildChallenge(fields = {}) {
     state: 'accepted',
     respondBy: 500,
     playBy: 3000,
+    rules: { playDays: 14 },
     activityId: null,
     ...fields,
   };
@@ -54,7 +55,7 @@ it.each([
 
 it.each([
   ['is accepted', {}, null],
-  ['is still pending', { state: 'pending', respondBy: 1500, playBy: null }, undefined],
+  ['is still pending', { state: 'pending', respondBy: 1500, playBy: null }, null],
   ['was declined', { state: 'declined' }, 'proposal_challenge_closed'],
   ['has a result', { activityId: 'match' }, 'proposal_challenge_closed'],
   ['is overdue', { playBy: NOW }, 'proposal_challenge_closed'],
@@ -68,6 +69,13 @@ it.each([
   ['must be played before the start', { playBy: 1999 }, 'proposal_after_play_by'],
 ])('validates a proposal for a challenge that %s', (_, fields, expectedCode) => {
   expect(getRejectionCode(buildProposal({ challengeId: 'c' }), buildChallenge(fields))).toBe(expectedCode);
+});
+
+it('rejects a start beyond the play window that a pending challenge would receive', () => {
+  const proposal = buildProposal({ challengeId: 'c', start: NOW + 14 * DAY_MS + 1 });
+  const challenge = buildChallenge({ state: 'pending', respondBy: 1500, playBy: null });
+
+  expect(getRejectionCode(proposal, challenge)).toBe('proposal_after_play_by');
 });
 
 it.each([

@@ -8,7 +8,7 @@ it('2. Practice leaves rating unchanged', async () => {
   await launchApp({ player: maya });
 
   await pressElement('Log activity', 'Padel', 'Practice', 'Save');
-  await findElement('Waiting to upload');
+  await findElement('Padel · Practice');
   await waitForRemoval('Waiting to upload');
   await pressElement('Back', 'Stats tab');
 

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { LINK_BASE_URL } from '../fakes/fakeDevice';
+import { pauseCommand } from '../support/app/commandInterception';
 import { findElement, hasElement, pressElement, typeText, waitForRemoval } from '../support/app/interactions';
 import { killApp, launchApp } from '../support/app/launchApp';
 import { createComment, createFeedClub, createPost } from '../support/feed';
@@ -87,10 +88,12 @@ it('shows a comment before the server has answered, and once afterwards', async 
   const postId = await createPost(sofia, groupId);
   await launchApp({ player: maya, link: { type: 'post', id: postId } });
   await findElement(/^No comments yet/);
+  const resumeSending = pauseCommand('createComment');
 
   await typeText('Add a comment', 'See you there');
   await pressElement('Send');
   await findElement('Sending…');
+  resumeSending();
   await waitForRemoval('Sending…');
 
   expect(screen.getAllByText('See you there')).toHaveLength(1);

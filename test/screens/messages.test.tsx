@@ -2,6 +2,7 @@ import { DAY_MS, HOUR_MS } from '@crosscourt/domain';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { interceptCommand, pauseCommand } from '../support/app/commandInterception';
 import {
   enterScore,
   findElement,
@@ -32,33 +33,14 @@ async function writeMessage(text) {
   await pressElement('Send');
 }
 
-/** Passes each `sendMessage` request to `handleRequest`, as a function that delivers it to the server. */
-function interceptSending(handleRequest) {
-  const sendRequest = globalThis.fetch;
-  return jest.spyOn(globalThis, 'fetch').mockImplementation((url, options) => {
-    const deliverRequest = () => sendRequest(url, options);
-    return String(options?.body).includes('sendMessage') ? handleRequest(deliverRequest) : deliverRequest();
-  });
-}
-
 function dropConnection() {
   return Promise.reject(new TypeError('Network request failed'));
 }
 
-/** Delays each `sendMessage` request until the returned function is called. */
-function pauseSending() {
-  let resumeSending;
-  const resumption = new Promise((resolve) => (resumeSending = resolve));
-  interceptSending((deliverRequest) => resumption.then(deliverRequest));
-  return resumeSending;
-}
-
-afterEach(() => globalThis.fetch.mockRestore?.());
-
 it('shows a first message at once, and finishes sending it after the screen is left', async () => {
   const { maya, diego, threadId } = await createCorrespondents();
   await launchApp({ player: maya, link: { type: 'profile', id: diego.id } });
-  const resumeSending = pauseSending();
+  const resumeSending = pauseCommand('sendMessage');
   await pressElement('Message');
   await writeMessage('Saturday?');
   await findElement('Sending…');
@@ -109,7 +91,7 @@ it('keeps the text in the composer while offline', async () => {
 it('keeps a failed message across a restart, and sends it once on Retry', async () => {
   const { maya, diego, threadId } = await createCorrespondents();
   await launchApp({ player: maya, link: { type: 'profile', id: diego.id } });
-  const interruption = interceptSending(dropConnection);
+  const interruption = interceptCommand('sendMessage', dropConnection);
   await pressElement('Message');
   await writeMessage('Running late');
   await findElement('Not sent');
@@ -130,7 +112,7 @@ it('shows a message once, as sent, when only the server’s reply was lost', asy
   const { maya, diego, threadId } = await createCorrespondents();
   await sendMessage(maya, diego);
   await openThread(maya, threadId);
-  interceptSending((deliverRequest) => deliverRequest().then(dropConnection));
+  interceptCommand('sendMessage', (deliverRequest) => deliverRequest().then(dropConnection));
 
   await writeMessage('Running late');
   await findElement('You: Running late');

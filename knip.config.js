@@ -10,7 +10,8 @@ module.exports = {
   workspaces: {
     '.': {
       entry: ['test/**/*.{test,spec}.{ts,tsx}', 'test/support/timeZoneEnvironment.js'],
-      ignoreDependencies,
+      // @babel/core is listed to hold the presets' peer at version 7.
+      ignoreDependencies: [...ignoreDependencies, '@babel/core'],
     },
     domain: { entry: ['src/**/*.test.ts'], includeEntryExports: true },
     backend: { entry: ['src/index.ts'] },

@@ -1,10 +1,11 @@
 import { COACH_STALL_TIMEOUT_MS, DAY_MS } from '@crosscourt/domain';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { closeOpenBold, formatReplyAsPlainText } from '../../frontend/src/screens/coach/replyBlocks';
 import { createRecordingCoachClient } from '../fakes/recordingCoachClient';
 import { findElement, hasElement, pressElement, typeText, waitForRemoval } from '../support/app/interactions';
-import { launchApp } from '../support/app/launchApp';
+import { killApp, launchApp } from '../support/app/launchApp';
 import { launchAppWithCoach } from '../support/app/launchAppWithCoach';
 import { askCoachAs, createCoachedPlayer, grantCoachConsent, readCoachMessages } from '../support/coach';
 import { createOpponents, playMatch } from '../support/matches';
@@ -129,6 +130,23 @@ it('keeps a question that was asked offline, and answers it on retry', async () 
   await pressElement('Retry');
   await findElement('Save as note');
   expect(screen.getAllByText('How do I serve?')).toHaveLength(1);
+});
+
+it('keeps an unsent question through a restart', async () => {
+  const maya = await createCoachedPlayer();
+  const app = await openChat(maya, createRecordingCoachClient());
+  app.setOnline(false);
+  await sendQuestion('How do I serve?');
+  await waitFor(async () =>
+    expect(await AsyncStorage.getItem(`queryCache/${maya.id}`)).toContain('How do I serve?'),
+  );
+  await killApp();
+
+  await launchApp({ player: maya });
+  await pressElement('Coach tab', 'Retry');
+
+  await findElement('Save as note');
+  expect(await readCoachMessages(maya, { role: 'user' })).toMatchObject([{ text: 'How do I serve?' }]);
 });
 
 it('names the daily limit and keeps the question', async () => {

@@ -12,6 +12,7 @@ import {
 import { randomUUID } from 'expo-crypto';
 import { useContext, useEffect, useState } from 'react';
 
+import { useCoachOutbox } from './coachOutbox';
 import { type ListState, useLiveList } from './useLiveQuery';
 import { useIsOnline } from './useNetwork';
 import { useOnlineMutation } from './useOnlineMutation';
@@ -54,11 +55,7 @@ export function useCoachConversation(): CoachConversation {
   const userId = useUserId();
   const messagesQuery = useLiveList(getCoachMessagesSpec(userId));
   const messages = messagesQuery.data ?? [];
-
-  // A question is shown from this state until the server has stored it.
-  const [localQuestions, setLocalQuestions] = useState<CoachQuestion[]>([]);
-  const unstoredQuestions = localQuestions.filter(({ id }) => !messages.some((message) => message.id === id));
-  if (unstoredQuestions.length < localQuestions.length) setLocalQuestions(unstoredQuestions);
+  const { unsentQuestions, addQuestion } = useCoachOutbox(messages);
 
   const [errors, setErrors] = useState<Record<string, Error | null>>({});
   const request = useOnlineMutation((question: CoachQuestion) => askCoach(firebase, question), {
@@ -68,7 +65,7 @@ export function useCoachConversation(): CoachConversation {
     },
   });
 
-  const turns = buildCoachTurns([...unstoredQuestions, ...messages]);
+  const turns = buildCoachTurns([...unsentQuestions, ...messages]);
   const serverTime = Math.max(0, ...turns.map(({ reply }) => reply?.updatedAt ?? 0));
   // A screen out of view receives no snapshots, so returning to it restarts the stall timeout.
   const isFocused = useContext(ScreenFocusContext);
@@ -88,8 +85,8 @@ export function useCoachConversation(): CoachConversation {
     // The question must sort last even if the phone's clock is behind the server's.
     const createdAt = Math.max(Date.now(), (turns[0]?.question.createdAt ?? 0) + 1);
     const question = createCoachQuestion({ ...content, id: randomUUID() }, userId, createdAt);
-    setLocalQuestions((current) => [...current, question]);
     sendQuestion(question);
+    addQuestion(question);
   }
 
   const chatTurns = turns.map((turn) => ({

@@ -90,6 +90,35 @@ describe('groups', () => {
     expect(hasElement('Maya Chen')).toBe(false);
   });
 
+  it('finds a member by their new name', async () => {
+    const { admin, groupId } = await createClub();
+    await admin.runCommand('saveProfile', {
+      name: 'Zoë Østby',
+      sportLevels: [{ sport: 'tennis', level: 3.5 }],
+    });
+    await openMembersTab(admin, groupId);
+
+    await typeText('Search members', 'nobody');
+    await findElement('No member by that name');
+    await typeText('Search members', ' OSTBY zoe');
+
+    expect(await findElement('Zoë Østby')).toBeOnTheScreen();
+  });
+
+  it('finds a member behind a full page of namesakes', async () => {
+    const { admin, groupId } = await createClub();
+    const namesakes = await Promise.all(
+      Array.from({ length: 21 }, (_, index) => createPlayer(`Maria N${index}x`)),
+    );
+    for (const namesake of namesakes) await namesake.runCommand('joinGroup', { groupId });
+    const lastNamesake = namesakes.sort((first, second) => (first.id < second.id ? -1 : 1)).at(-1);
+    await openMembersTab(admin, groupId);
+
+    await typeText('Search members', lastNamesake.name);
+
+    expect(await findElement(lastNamesake.name)).toBeOnTheScreen();
+  });
+
   it('closes an invite-only group to a member who is removed while viewing it', async () => {
     const { admin, member, groupId } = await createClub({ isListed: false });
     await openMembersTab(member, groupId);

@@ -14,7 +14,7 @@ export async function createGroup(
   await runTransaction(commandContext, async (context) => {
     const { transaction, collections, userId } = context;
     const groupRef = collections.groups.doc(groupId);
-    const [existingGroup, deletedGroup] = await Promise.all([
+    const [existingGroup, deletedGroup, user] = await Promise.all([
       getDocument(transaction, groupRef),
       getDocument(transaction, getDeletedGroups(context).doc(groupId)),
       getRequiredDocument(transaction, collections.users.doc(userId)),
@@ -29,7 +29,7 @@ export async function createGroup(
       searchPrefixes: buildSearchPrefixes(fields.name),
       memberCount: 1,
     });
-    createMembership(context, groupId, userId, 'admin');
+    createMembership(context, groupId, user, 'admin');
 
     const inviteOwner: InviteOwner = { type: 'group', id: groupId };
     createInviteCode(context, inviteOwner);

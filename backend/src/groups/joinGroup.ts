@@ -13,7 +13,7 @@ export async function addCallerToGroup(
 ): Promise<void> {
   const { transaction, collections, userId } = context;
   const groupRef = collections.groups.doc(groupId);
-  const [group, membership, removal] = await Promise.all([
+  const [group, membership, removal, user] = await Promise.all([
     getRequiredDocument(transaction, groupRef),
     getMembership(context, groupId, userId),
     getDocument(transaction, getRemovedMembers(context, groupId).doc(userId)),
@@ -24,7 +24,7 @@ export async function addCallerToGroup(
   assertCanJoinGroup(group, { hasInviteCode, isRemoved: removal !== null });
 
   transaction.update(groupRef, { memberCount: group.memberCount + 1 });
-  createMembership(context, groupId, userId, 'member');
+  createMembership(context, groupId, user, 'member');
   // Resuming an interrupted departure now would take a current member off their ladders.
   transaction.delete(getGroupDepartures(context).doc(getMembershipId(groupId, userId)));
 }

@@ -4,6 +4,7 @@ import {
   type Group,
   type GroupRole,
   type Membership,
+  type User,
 } from '@crosscourt/domain';
 
 import type { CommandContext, TransactionContext } from '../core/context';
@@ -62,11 +63,18 @@ export async function getTargetMembership(
 export function createMembership(
   { transaction, collections, now }: TransactionContext,
   groupId: string,
-  userId: string,
+  { id: userId, searchPrefixes }: User,
   role: GroupRole,
 ): void {
   const id = getMembershipId(groupId, userId);
-  transaction.create(collections.memberships.doc(id), { id, groupId, userId, role, joinedAt: now });
+  transaction.create(collections.memberships.doc(id), {
+    id,
+    groupId,
+    userId,
+    role,
+    joinedAt: now,
+    searchPrefixes,
+  });
 }
 
 export async function getGroupAdminIds(
@@ -80,15 +88,20 @@ export async function getGroupAdminIds(
   return admins.map((membership) => membership.userId);
 }
 
-export async function hasSharedGroup(
+export function getUserMemberships(
   { transaction, collections }: TransactionContext,
+  userId: string,
+): Promise<Membership[]> {
+  return queryDocuments(transaction, collections.memberships.where('userId', '==', userId));
+}
+
+export async function hasSharedGroup(
+  context: TransactionContext,
   userId: string,
   otherId: string,
 ): Promise<boolean> {
-  const ownMemberships = await queryDocuments(
-    transaction,
-    collections.memberships.where('userId', '==', userId),
-  );
+  const { transaction, collections } = context;
+  const ownMemberships = await getUserMemberships(context, userId);
   const candidateIds = ownMemberships.map(({ groupId }) => getMembershipId(groupId, otherId));
   const sharedMemberships = await getDocumentsById(transaction, collections.memberships, candidateIds);
   return sharedMemberships.length > 0;

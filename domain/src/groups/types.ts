@@ -20,6 +20,8 @@ export interface Membership {
   userId: string;
   role: GroupRole;
   joinedAt: Instant;
+  /** A copy of the player's own, so that a group's members can be searched by name. */
+  searchPrefixes: string[];
 }
 
 /** Stored at `groups/{groupId}/removedMembers/{id}` until an admin lets the player rejoin. */

@@ -42,15 +42,14 @@ export function getGroupMembersSpec(groupId: string): ListSpec<Membership> {
   };
 }
 
-/** `userIds` may hold at most 30 ids. */
-export function getMembershipsAmongSpec(groupId: string, userIds: string[]): ListSpec<Membership> {
+export function getMemberSearchSpec(groupId: string, searchPrefix: string): ListSpec<Membership> {
   return {
     path: 'memberships',
     filters: [
       ['groupId', '==', groupId],
-      ['userId', 'in', userIds],
+      ['searchPrefixes', 'array-contains', searchPrefix],
     ],
-    limit: userIds.length,
+    limit: 20,
   };
 }
 

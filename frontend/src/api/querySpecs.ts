@@ -1,8 +1,5 @@
 import type { OrderByDirection, WhereFilterOp } from 'firebase/firestore';
 
-/** Firestore's limit on the values of an `in` filter. */
-export const MAX_IN_FILTER_LENGTH = 30;
-
 /** A spec is plain JSON, so it also serves as the key of its result in the query cache. */
 export interface DocumentSpec<Data> {
   path: string;

@@ -1,10 +1,10 @@
 import {
+  buildSearchPrefixes,
   getOpponentIds,
   getSearchPrefix,
   isNameMatch,
   type Membership,
   removeDuplicates,
-  splitIntoChunks,
   type User,
 } from '@crosscourt/domain';
 import { useEffect } from 'react';
@@ -14,13 +14,12 @@ import { useOwnMemberships } from './groups';
 import { useDebouncedValue } from './useDebouncedValue';
 import { type ListState, useLiveList, useLiveLists } from './useLiveQuery';
 import { useConnections, useUsers } from './users';
-import { getGroupMembersSpec, getMembershipsAmongSpec } from '../api/groups';
-import { MAX_IN_FILTER_LENGTH } from '../api/querySpecs';
+import { getGroupMembersSpec, getMemberSearchSpec } from '../api/groups';
 import { getUserSearchSpec } from '../api/users';
 import { useUserId } from '../context/AccountContext';
 
-/** A search that has found no member among this many matching players stops reading further pages. */
-const MAX_SCANNED_PLAYER_COUNT = 320;
+/** A member search loads further pages until it has this many matches. */
+const MIN_MATCH_COUNT = 20;
 
 /** Returns recent opponents, then recent partners, then contacts, without the viewer or blocked players. */
 export function useKnownPlayerIds(): string[] {
@@ -43,24 +42,22 @@ export function usePlayerSearch(searchText: string): ListState<User> {
 
 /** Returns the memberships of `groupIds` whose player matches `searchText`. */
 function useMemberSearch(groupIds: readonly string[], searchText: string): ListState<Membership> {
-  // Memberships hold no names, so the search finds players first and then their memberships.
-  const playersQuery = usePlayerSearch(groupIds.length > 0 ? searchText : '');
-  const playerIds = playersQuery.data?.map((user) => user.id) ?? [];
-  const chunks = splitIntoChunks(playerIds, MAX_IN_FILTER_LENGTH);
-  const membershipsQuery = useLiveLists(
-    groupIds.flatMap((groupId) => chunks.map((chunk) => getMembershipsAmongSpec(groupId, chunk))),
+  const debouncedText = useDebouncedValue(searchText);
+  const queryPrefix = getSearchPrefix(debouncedText);
+  const query = useLiveLists(
+    queryPrefix === null ? [] : groupIds.map((groupId) => getMemberSearchSpec(groupId, queryPrefix)),
   );
 
-  const needsNextPage = membershipsQuery.data?.length === 0 && playerIds.length < MAX_SCANNED_PLAYER_COUNT;
+  // The query matches only the longest word, so the other words are checked here.
+  const requiredPrefixes = buildSearchPrefixes(searchText);
+  const matches = query.data?.filter(({ searchPrefixes }) =>
+    requiredPrefixes.every((prefix) => searchPrefixes.includes(prefix)),
+  );
   useEffect(() => {
-    if (needsNextPage) playersQuery.loadMore();
+    if (matches && matches.length < MIN_MATCH_COUNT) query.loadMore();
   });
 
-  return {
-    ...playersQuery,
-    data: playersQuery.data && membershipsQuery.data,
-    error: playersQuery.error ?? membershipsQuery.error,
-  };
+  return { ...query, data: queryPrefix === null ? undefined : matches };
 }
 
 /** Returns a group's memberships: all of them in pages, or those of the players matching `searchText`. */

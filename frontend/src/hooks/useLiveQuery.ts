@@ -91,26 +91,33 @@ export function useLiveDocument<Data>(spec: DocumentSpec<Data> | null): QuerySta
   return { ...state, data: data as Data | null | undefined };
 }
 
-/** Follows a list. `loadMore` doubles its length, which keeps the reads proportional to the rows shown. */
-export function useLiveList<Item>(spec: ListSpec<Item> | null): ListState<Item> {
-  const specJson = JSON.stringify(spec);
-  const [extension, setExtension] = useState<{ specJson: string; limit: number }>();
-  const extendedLimit = extension?.specJson === specJson ? extension.limit : undefined;
+/** Follows lists of one `limit`. `loadMore` doubles it, which keeps the reads proportional to the rows shown. */
+function usePagedLists<Item>(
+  specs: ListSpec<Item>[],
+): Omit<ListState<Item>, 'data'> & { loadedLists: Item[][] } {
+  const specsJson = JSON.stringify(specs);
+  const [extension, setExtension] = useState<{ specsJson: string; limit: number }>();
+  const extendedLimit = extension?.specsJson === specsJson ? extension.limit : undefined;
 
-  const { results, ...state } = useLiveResults(spec ? [spec] : [], extendedLimit);
-  const data = results[0] as Item[] | undefined;
-  const limit = extendedLimit ?? spec?.limit ?? Infinity;
-  const hasMore = data !== undefined && data.length >= limit;
+  const { results, ...state } = useLiveResults(specs, extendedLimit);
+  const loadedLists = results.filter((list) => list !== undefined) as Item[][];
+  const limit = extendedLimit ?? specs[0]?.limit ?? Infinity;
+  const hasMore = loadedLists.some((list) => list.length >= limit);
 
   function loadMore(): void {
-    if (hasMore) setExtension({ specJson, limit: limit * 2 });
+    if (hasMore) setExtension({ specsJson, limit: limit * 2 });
   }
-  return { ...state, data, hasMore, loadMore };
+  return { ...state, loadedLists, hasMore, loadMore };
+}
+
+/** Follows one list. A null spec loads nothing. */
+export function useLiveList<Item>(spec: ListSpec<Item> | null): ListState<Item> {
+  const { loadedLists, ...state } = usePagedLists(spec ? [spec] : []);
+  return { ...state, data: loadedLists[0] };
 }
 
 /** Follows several lists and concatenates those that have loaded. */
-export function useLiveLists<Item>(specs: ListSpec<Item>[]): QueryState<Item[]> {
-  const { results, ...state } = useLiveResults(specs);
-  const loadedLists = results.filter((list) => list !== undefined) as Item[][];
+export function useLiveLists<Item>(specs: ListSpec<Item>[]): ListState<Item> {
+  const { loadedLists, ...state } = usePagedLists(specs);
   return { ...state, data: specs.length > 0 && loadedLists.length === 0 ? undefined : loadedLists.flat() };
 }

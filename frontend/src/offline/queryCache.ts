@@ -8,7 +8,7 @@ import { selectPersistedQueries } from './selectPersistedQueries';
 
 const MAX_CACHE_AGE_MS = 30 * DAY_MS;
 
-/** Increment when the shape of cached data changes. The cache is a copy, so an older one is discarded. */
+/** Increment when cached data changes shape. An older cache is discarded, so migrate its outbox entries. */
 const CACHE_FORMAT_VERSION = '1';
 
 function getStorageKey(userId: string): string {
